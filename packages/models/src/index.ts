@@ -1,0 +1,5 @@
+export * from './fields';
+export * from './limits';
+export * from './result';
+export * from './schemas';
+export * from './task';
