@@ -1,0 +1,20 @@
+/** Metro bundles only the files that it sees named in full. */
+export const LIBRARY_ASSETS: Record<string, number> = {
+  applause: require('../rendered/applause.wav'),
+  cheering: require('../rendered/cheering.wav'),
+  footsteps: require('../rendered/footsteps.wav'),
+  thunder: require('../rendered/thunder.wav'),
+  rain: require('../rendered/rain.wav'),
+  wind: require('../rendered/wind.wav'),
+  waves: require('../rendered/waves.wav'),
+  birdsong: require('../rendered/birdsong.wav'),
+  'phone-bell': require('../rendered/phone-bell.wav'),
+  doorbell: require('../rendered/doorbell.wav'),
+  'door-knock': require('../rendered/door-knock.wav'),
+  sword: require('../rendered/sword.wav'),
+  punch: require('../rendered/punch.wav'),
+  gunshot: require('../rendered/gunshot.wav'),
+  explosion: require('../rendered/explosion.wav'),
+  'opening-buzzer': require('../rendered/opening-buzzer.wav'),
+  'drum-roll': require('../rendered/drum-roll.wav'),
+};

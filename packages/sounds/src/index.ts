@@ -1,0 +1,2 @@
+export { CREDITS } from './credits';
+export { LIBRARY } from './library';
