@@ -1,0 +1,85 @@
+import { attempt, MB, type SoundSource } from '@stagecue/models';
+import { isStoredAt, type Recording, sourceKey } from '@stagecue/playback';
+import { audioContext } from './context';
+import { readSource } from './read-source';
+
+const LONGEST_SOUND_MS = 30_000;
+/** A streamed loop has a gap at its seam, so loops are worth more memory. */
+const LONGEST_LOOP_MS = 5 * 60_000;
+const BUDGET_BYTES = 320 * MB;
+const BYTES_PER_SAMPLE = 4;
+const USUAL_CHANNELS = 2;
+
+interface Entry {
+  source: SoundSource;
+  bytes: number;
+  borrowers: number;
+  buffer?: AudioBuffer;
+}
+
+export interface Decoded {
+  buffer: AudioBuffer;
+  giveBack(): void;
+}
+
+/** Least recently used first. */
+const entries = new Map<string, Entry>();
+
+const bytesOf = (some: Entry[]) =>
+  some.reduce((sum, entry) => sum + entry.bytes, 0);
+
+function makeRoom(bytes: number): boolean {
+  const fits = (kept: Entry[]) => bytesOf(kept) + bytes <= BUDGET_BYTES;
+  const inUse = [...entries.values()].filter((entry) => entry.borrowers > 0);
+  if (!fits(inUse)) return false;
+  for (const [key, entry] of entries) {
+    if (fits([...entries.values()])) break;
+    if (entry.borrowers === 0) entries.delete(key);
+  }
+  return true;
+}
+
+export const decodedSounds = {
+  /** Does nothing for a sound that is too long, does not fit or will not decode: it streams. */
+  async decode({ source, loop }: Recording) {
+    const key = sourceKey(source);
+    const longestMs = loop ? LONGEST_LOOP_MS : LONGEST_SOUND_MS;
+    if (entries.has(key) || source.durationMs > longestMs) return;
+    const context = audioContext();
+    const frames = (source.durationMs / 1000) * context.sampleRate;
+    const bytes = frames * USUAL_CHANNELS * BYTES_PER_SAMPLE;
+    if (!makeRoom(bytes)) return;
+    // Listed before it is decoded, so that `forget` also reaches a decode under way.
+    const entry: Entry = { source, bytes, borrowers: 0 };
+    entries.set(key, entry);
+    const [error, buffer] = await attempt(async () =>
+      context.decodeAudioData(await (await readSource(source)).arrayBuffer()),
+    );
+    if (error) return void entries.delete(key);
+    entry.buffer = buffer;
+    entry.bytes = buffer.length * buffer.numberOfChannels * BYTES_PER_SAMPLE;
+  },
+
+  borrow(source: SoundSource): Decoded | undefined {
+    const key = sourceKey(source);
+    const entry = entries.get(key);
+    if (!entry?.buffer) return undefined;
+    entries.delete(key);
+    entries.set(key, entry);
+    entry.borrowers += 1;
+    return {
+      buffer: entry.buffer,
+      giveBack() {
+        entry.borrowers -= 1;
+      },
+    };
+  },
+
+  forget(path: string) {
+    for (const [key, { source }] of entries) {
+      if (isStoredAt(source, path)) entries.delete(key);
+    }
+  },
+
+  clear: () => entries.clear(),
+};

@@ -1,0 +1,42 @@
+import type { AudioOutput, Clock } from '@stagecue/playback';
+import { createBufferFeed } from './browser/buffer-feed';
+import { session } from './browser/context';
+import { decodedSounds } from './browser/decoded-sounds';
+import { loadElement } from './browser/media-element';
+import { createBrowserPlayer } from './browser/player';
+import { readStored } from './browser/read-source';
+import { loadStreamFeed } from './browser/stream-feed';
+
+const PLAYER_BUDGET = 40;
+
+export const clock: Clock = {
+  now: () => performance.now(),
+  after(ms, work) {
+    const handle = setTimeout(work, ms);
+    return () => clearTimeout(handle);
+  },
+};
+
+export const output: AudioOutput = {
+  playerBudget: PLAYER_BUDGET,
+  async load(recording, { ahead }) {
+    if (ahead) await decodedSounds.decode(recording);
+    const decoded = decodedSounds.borrow(recording.source);
+    return createBrowserPlayer(
+      decoded
+        ? createBufferFeed(decoded, recording.loop)
+        : await loadStreamFeed(recording),
+    );
+  },
+  forget: decodedSounds.forget,
+  open: session.open,
+  close() {
+    session.close();
+    decodedSounds.clear();
+  },
+};
+
+export async function probeAudio(path: string): Promise<void> {
+  const { release } = await loadElement(await readStored(path));
+  release();
+}
