@@ -2,6 +2,7 @@ export * from './check';
 export * from './cue-edits';
 export * from './cues';
 export * from './edits';
+export * from './failures';
 export * from './fields';
 export * from './format';
 export * from './limits';

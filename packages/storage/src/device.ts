@@ -5,6 +5,8 @@ export interface PickedFile {
   name: string;
   size: number | null;
   copyTo(path: string, task: Task): Promise<void>;
+  /** Frees the picker's own copy, where it made one. */
+  discard(): void;
 }
 
 /** Random access to one file, so that a 2 GB recording is never in memory. */
@@ -49,7 +51,7 @@ export interface Zip {
 
 /** Everything that storage needs from a phone or a browser. */
 export interface StorageDevice {
-  sql: SqlConnection;
+  openSql(name: string): Promise<SqlConnection>;
   files: FileStore;
   zip: Zip;
   newId(): string;

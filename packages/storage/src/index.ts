@@ -1,1 +1,11 @@
+export type { OpenBackup } from './backup/restore-backup';
+export { DamagedDatabase, setDatabaseAside } from './database/open-database';
 export * from './device';
+export type { ImportedAudio } from './media/import-audio';
+export type { ImportReport } from './media/import-cues';
+export type { ImportedScript } from './media/import-script';
+export type { Release } from './media/media-store';
+export { baseName, pagePath } from './media/paths';
+export { openStorage, type Storage } from './open-storage';
+export * from './preferences';
+export type { SetSummary } from './shows/read-show';
