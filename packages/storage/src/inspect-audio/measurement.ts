@@ -1,0 +1,5 @@
+export interface Measurement {
+  /** A name for people, such as "ALAC" or "IMA ADPCM". */
+  codec: string;
+  seconds: number;
+}
