@@ -8,6 +8,7 @@ import {
   type PagePainterProps,
   sharpSize,
 } from './painting';
+import { useLatest } from './use-latest';
 
 /** Lets the current page go first, and spares pages that are flipped past. */
 const NEIGHBOUR_DELAY_MS = 150;
@@ -31,6 +32,15 @@ function Sheets({
   const wantedKey = keyOf(wanted);
   const [shown, setShown] = useState<PageShape>();
   const [startedKey, setStartedKey] = useState<string>();
+  const [error, setError] = useState<Error>();
+  const listeners = useLatest({ onDrawn, onError });
+  const isSharp = shown !== undefined && keyOf(shown) === wantedKey;
+
+  // A neighbour's outcome is told again when it is turned to.
+  useEffect(() => {
+    if (isSharp) listeners.current.onDrawn?.();
+    else if (error) listeners.current.onError(error);
+  }, [isSharp, error, current, listeners]);
 
   useEffect(() => {
     const delayMs = current ? 0 : NEIGHBOUR_DELAY_MS;
@@ -39,8 +49,7 @@ function Sheets({
   }, [wantedKey, current]);
 
   const hasStarted = current || startedKey === wantedKey;
-  const isComing =
-    hasStarted && wanted.width > 0 && (!shown || keyOf(shown) !== wantedKey);
+  const isComing = hasStarted && wanted.width > 0 && !isSharp;
   // A viewer is blank while it loads, so the old sheet covers the new until then.
   const sizes = [...(isComing ? [wanted] : []), ...(shown ? [shown] : [])];
 
@@ -50,11 +59,10 @@ function Sheets({
       path={path}
       size={size}
       box={box}
-      onError={onError}
+      onError={setError}
       onDrawn={() => {
-        if (keyOf(size) !== wantedKey) return;
         setShown(size);
-        onDrawn?.();
+        setError(undefined);
       }}
     />
   ));

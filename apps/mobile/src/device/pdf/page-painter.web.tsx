@@ -7,6 +7,7 @@ import {
   sharpSize,
 } from './painting';
 import { keepPicture, takePicture } from './recent-pictures';
+import { useLatest } from './use-latest';
 
 /** Just under the largest canvas that Safari allows. */
 const CURRENT_PAGE_PIXELS = 16_000_000;
@@ -42,11 +43,7 @@ export const PagePainter = memo(function PagePainter({
 }: PagePainterProps) {
   const frame = useRef<HTMLDivElement>(null);
   const picture = useRef<HTMLCanvasElement>(null);
-  const listeners = useRef({ onDrawn, onError });
-
-  useLayoutEffect(() => {
-    listeners.current = { onDrawn, onError };
-  });
+  const listeners = useLatest({ onDrawn, onError });
 
   useLayoutEffect(() => {
     picture.current = takePicture(path) ?? null;
@@ -85,7 +82,7 @@ export const PagePainter = memo(function PagePainter({
         present(canvas);
       },
     });
-  }, [path, width, height, zoom, current]);
+  }, [path, width, height, zoom, current, listeners]);
 
   return (
     <div

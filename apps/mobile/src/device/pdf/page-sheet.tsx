@@ -1,9 +1,10 @@
 import type { PageShape } from '@stagecue/models';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { storedFile } from '../stored-file';
 import { PAPER_COLOR } from './painting';
+import { useLatest } from './use-latest';
 
 /** The viewer reports the load, not the drawing that follows it. */
 const DRAWING_MS = 350;
@@ -57,18 +58,14 @@ export function PageSheet({
   onError,
 }: PageSheetProps) {
   const [outcome, setOutcome] = useState<Error | 'loaded'>();
-  const listeners = useRef({ onDrawn, onError });
-
-  useEffect(() => {
-    listeners.current = { onDrawn, onError };
-  });
+  const listeners = useLatest({ onDrawn, onError });
 
   useEffect(() => {
     if (!outcome) return;
     if (outcome !== 'loaded') return listeners.current.onError(outcome);
     const timer = setTimeout(() => listeners.current.onDrawn(), DRAWING_MS);
     return () => clearTimeout(timer);
-  }, [outcome]);
+  }, [outcome, listeners]);
 
   const width = size.width / PixelRatio.get();
   const height = size.height / PixelRatio.get();

@@ -11,7 +11,7 @@ export interface PagePainterProps {
   zoom: number;
   /** False for a neighbour that is drawn ahead. */
   current: boolean;
-  /** The page shows at the asked sharpness. May come more than once. */
+  /** The page shows at the asked sharpness. Both listeners hear again when `current` changes. */
   onDrawn?(): void;
   onError(error: Error): void;
 }
