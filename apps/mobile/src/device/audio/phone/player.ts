@@ -61,8 +61,16 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
     return clock.now() - atSeamSince < SEAM_GRACE_MS;
   }
 
+  /** Only a headset can run an idle player to its end, where it is of no use. */
+  function finish() {
+    if (broken) return;
+    broken = true;
+    cancelPoll?.();
+    listener?.onEnded();
+  }
+
   function onUnaskedPause(status: AudioStatus) {
-    if (!loop && isNearEnd(status)) listener?.onEnded();
+    if (!loop && isNearEnd(status)) finish();
     else if (!isCrossingSeam(status)) session.interrupt();
   }
 
@@ -72,9 +80,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
       return listener?.onFailed(playbackFailure('unplayable', status.error));
     }
     if (status.didJustFinish || status.playbackState === 'ended') {
-      // Only a headset can run an idle player to its end, where it is of no use.
-      broken = true;
-      return listener?.onEnded();
+      return finish();
     }
     // After a reset iOS builds the player anew, at full volume.
     const wasReset = status.mediaServicesDidReset;
