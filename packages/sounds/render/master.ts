@@ -1,3 +1,4 @@
+import type { LIBRARY } from '../src/library';
 import { through } from './dsp/curves';
 import { highPass } from './dsp/filters';
 import { loudestMoment } from './dsp/loudness';
@@ -11,6 +12,16 @@ import {
 } from './dsp/signal';
 
 const TARGET_LUFS = -15;
+/** At one loudness a steady sound seems louder than one that dies away: rain would drown thunder. */
+const TRIMS_DB: Record<string, number> = {
+  explosion: 2,
+  thunder: 2,
+  waves: 1,
+  applause: -1,
+  footsteps: -2,
+  'opening-buzzer': -2,
+  rain: -2.5,
+};
 /** Leaves room for the peaks between samples. */
 const CEILING = 10 ** (-1.5 / 20);
 /** Below this a speaker only wastes its travel. */
@@ -59,11 +70,16 @@ function limited(channels: Signal[]): Signal[] {
 }
 
 /** Gives a recipe's sound its exact length and the library's common loudness. */
-export function master(raw: Signal[], seconds: number, loops: boolean) {
+export function master(
+  raw: Signal[],
+  { key, durationMs, loops }: (typeof LIBRARY)[number],
+) {
+  const seconds = durationMs / 1000;
+  const targetLufs = TARGET_LUFS + (TRIMS_DB[key] ?? 0);
   const fit = loops ? wrapped : ended;
   let channels = raw.map((side) => fit(highPass(side, LOWEST_HZ), seconds));
   for (let pass = 0; pass < LEVELLING_PASSES; pass++) {
-    const gain = 10 ** ((TARGET_LUFS - loudestMoment(channels)) / 20);
+    const gain = 10 ** ((targetLufs - loudestMoment(channels)) / 20);
     channels = limited(channels.map((side) => shaped(side, gain)));
   }
   return channels;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { OggVorbisDecoder } from '@wasm-audio-decoders/ogg-vorbis';
+import { lowPass } from './dsp/filters';
 import { atSpeed, blend, normalised, RATE_HZ, type Signal } from './dsp/signal';
 
 /** MIT. Its package also holds a GPL SoundFont, which must never be used. */
@@ -21,7 +22,11 @@ async function decode(
   const { channelData, sampleRate } = await decoder.decodeFile(bytes);
   decoder.free();
   const mono = blend(...channelData.map((side): [Signal, number] => [side, 1]));
-  return normalised(atSpeed(mono, sampleRate / RATE_HZ));
+  if (sampleRate === RATE_HZ) return normalised(mono);
+  // Raising the rate leaves a mirror image above the recording's own range.
+  const topHz = sampleRate * 0.42;
+  const raised = atSpeed(mono, sampleRate / RATE_HZ);
+  return normalised(lowPass(lowPass(raised, topHz, 0.54), topHz, 1.31));
 }
 
 /** In an SF3 file each sample is an Ogg stream, and its byte range follows its name. */

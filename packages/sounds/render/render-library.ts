@@ -78,15 +78,13 @@ export async function renderLibrary(root: string): Promise<boolean> {
   rmSync(stampPath, { force: true });
   mkdirSync(join(root, 'rendered'), { recursive: true });
   const recordings = await loadRecordings();
-  for (const { key, durationMs, assetPath, loops } of LIBRARY) {
+  for (const sound of LIBRARY) {
+    const { key, durationMs, assetPath } = sound;
     const recipe = RECIPES[key];
     if (!recipe) throw new Error(`No recipe makes "${key}".`);
     const seconds = durationMs / 1000;
     const raw = recipe({ seconds, random: new Random(key), recordings });
-    writeFileSync(
-      join(root, assetPath),
-      encodeWav(master(raw, seconds, loops)),
-    );
+    writeFileSync(join(root, assetPath), encodeWav(master(raw, sound)));
   }
   writeFileSync(stampPath, fingerprint);
   return true;

@@ -65,6 +65,12 @@ export const saturated = (signal: Signal, drive: number) =>
 export const excerpt = (signal: Signal, from: number, seconds = 3600) =>
   signal.subarray(samplesIn(from), samplesIn(from + seconds));
 
+/** Drops the silence that a recording opens with. */
+export function fromOnset(signal: Signal): Signal {
+  const threshold = peakOf(signal) / 20;
+  return signal.subarray(signal.findIndex((one) => Math.abs(one) > threshold));
+}
+
 /** Plays faster and higher, or slower and lower, with cubic interpolation. */
 export function atSpeed(signal: Signal, speed: number): Signal {
   return new Float32Array(Math.floor(signal.length / speed)).map((_, index) => {

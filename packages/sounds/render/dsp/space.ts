@@ -34,7 +34,7 @@ export interface Space {
   wet: number;
 }
 
-export const ROOM = { seconds: 0.5, size: 0.035, brightnessHz: 4500, wet: 0.3 };
+export const ROOM = { seconds: 0.5, size: 0.055, brightnessHz: 4500, wet: 0.3 };
 export const HALL = { seconds: 1.5, size: 0.08, brightnessHz: 5000, wet: 0.5 };
 export const OUTDOORS = {
   seconds: 1.8,

@@ -71,7 +71,7 @@ export const punch: Recipe = ({ seconds, random, recordings }) => {
 };
 
 export const gunshot: Recipe = ({ seconds, random, recordings }) => {
-  const report = lowPass(excerpt(recordings.gun, HIT_SECONDS.gun), 5000);
+  const report = excerpt(recordings.gun, HIT_SECONDS.gun);
   const shot = blend(
     [silence(seconds), 0],
     [shaped(report, struck(0.3)), 1],
@@ -84,7 +84,7 @@ export const gunshot: Recipe = ({ seconds, random, recordings }) => {
 
 export const explosion: Recipe = ({ seconds, random, recordings }) => {
   const core = blend(
-    [shaped(excerpt(recordings.boom, HIT_SECONDS.boom), struck(2.2)), 0.8],
+    [shaped(excerpt(recordings.boom, HIT_SECONDS.boom), struck(3)), 0.8],
     [burst(random, [200, 9000], 0.04), 1],
     [thump(120, 38, 0.22), 0.7],
   );
@@ -95,19 +95,19 @@ export const explosion: Recipe = ({ seconds, random, recordings }) => {
     );
     const blast = shaped(
       blend(
-        [lowPass(fire, settling(3500, 330, 0.4)), 1],
+        [lowPass(fire, settling(3000, 520, 0.6)), 1],
         [lowPass(fire, 220), 3],
       ),
-      times(struck(1, 0.004), random.wander(19, 0.5, 1)),
+      times(struck(1.35, 0.004), random.wander(19, 0.5, 1)),
     );
     const debris = shaped(
       band(random.crackle(seconds, 160), 600, 4500),
-      struck(0.9, 0.9),
+      struck(1.1, 1.2),
     );
     const whole = blend(
       [core, 1],
-      [normalised(blast), 1.5],
-      [normalised(debris), 0.2],
+      [normalised(blast), 2.2],
+      [normalised(debris), 0.4],
     );
     return heardIn(
       { ...OUTDOORS, seconds: 2.5, wet: 0.35 },

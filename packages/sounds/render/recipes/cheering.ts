@@ -1,13 +1,22 @@
 import { through, times } from '../dsp/curves';
 import { bandPass, lowPass } from '../dsp/filters';
 import type { Random } from '../dsp/random';
-import { addTo, blend, type Signal, shaped, tone } from '../dsp/signal';
+import {
+  addTo,
+  blend,
+  normalised,
+  type Signal,
+  shaped,
+  tone,
+} from '../dsp/signal';
 import { HALL, heardIn, place } from '../dsp/space';
 import type { Recipe } from '../recipe';
 import { clappingHouse } from './applause';
 
-const SHOUTS = 190;
-const OPENING_SHOUTS = 60;
+const SHOUTS = 150;
+const OPENING_SHOUTS = 40;
+/** A few voices must stand out, or the crowd is only a roar. */
+const WHOOP_TIMES = [0.15, 0.55, 1.2, 1.7, 2.3, 2.9, 3.5, 4.2, 4.9];
 const WHISTLE_TIMES = [0.7, 2.1, 3.7];
 
 /** Each formant as its first frequency, its held frequency and its strength. */
@@ -47,21 +56,20 @@ function spoken(word: Word, breath: Signal, throat: number): Signal {
 }
 
 /** A shout leaps up in pitch, wavers, and sags as the breath runs out. */
-function shout(random: Random, word: Word): Signal {
+function shout(random: Random, word: Word, isHigh: boolean): Signal {
   const seconds = random.between(0.7, 2);
-  const isHigh = random.between(0, 1) < 0.5;
   const hz =
     (isHigh ? random.between(360, 600) : random.between(190, 340)) *
     (word === WOO ? 1.4 : 1);
   const melody = through(
     [0, hz * 0.7],
     [random.between(0.12, 0.3), hz],
-    [seconds * 0.65, hz * random.between(0.9, 1.04)],
+    [seconds * 0.65, hz * random.between(0.84, 1.08)],
     [seconds, hz * random.between(0.6, 0.8)],
   );
   const unsteady = times(
     random.wander(7, 0.975, 1.025),
-    random.wander(110, 0.97, 1.03),
+    random.wander(110, 0.98, 1.02),
   );
   const cords = tone(seconds, times(melody, unsteady), sawtooth);
   const breath = blend([cords, 1], [random.noise(seconds), 0.5]);
@@ -93,14 +101,23 @@ export const cheering: Recipe = (ingredients) => {
   for (let index = 0; index < SHOUTS; index++) {
     const latest = index < OPENING_SHOUTS ? 0.35 : seconds * 0.68;
     const time = random.between(0, latest);
-    const voice = shout(random, WORDS[index % WORDS.length] ?? YEAH);
+    const voice = shout(
+      random,
+      WORDS[index % WORDS.length] ?? YEAH,
+      index % 2 === 0,
+    );
     const gain = random.logBetween(0.25, 1.6) * spirit(time);
     place(stage, voice, { time, gain, pan: random.between(-1, 1) });
+  }
+  for (const time of WHOOP_TIMES) {
+    const whoop = normalised(shout(random, WOO, true));
+    const gain = random.between(1.3, 2) * spirit(time);
+    place(stage, whoop, { time, gain, pan: random.between(-0.8, 0.8) });
   }
   for (const time of WHISTLE_TIMES) {
     place(stage, whistle(random), {
       time,
-      gain: 0.6,
+      gain: 0.8,
       pan: random.between(-0.8, 0.8),
     });
   }
@@ -108,7 +125,7 @@ export const cheering: Recipe = (ingredients) => {
     // Far voices merge into one vowel with no pitch.
     const roar = spoken(YEAH, lowPass(random.noise(seconds), 2500), 1);
     const swell = times(spirit, through([0, 0], [0.3, 1]));
-    addTo(side, shaped(roar, swell), 0, 7);
-    return heardIn({ ...HALL, wet: 0.9 }, lowPass(side, 7000), random);
+    addTo(side, shaped(roar, swell), 0, 3.5);
+    return heardIn({ ...HALL, wet: 0.7 }, lowPass(side, 7000), random);
   });
 };

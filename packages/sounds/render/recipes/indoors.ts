@@ -5,6 +5,7 @@ import {
   atSpeed,
   blend,
   excerpt,
+  fromOnset,
   type Signal,
   saturated,
   secondsOf,
@@ -62,9 +63,7 @@ export const footsteps: Recipe = ({ seconds, random }) => {
       weight * random.about(0.25),
     );
   }
-  return [
-    heardIn({ ...ROOM, seconds: 0.65, wet: 0.4 }, saturated(walk, 1.6), random),
-  ];
+  return [heardIn(ROOM, saturated(walk, 1.6), random)];
 };
 
 export const doorKnock: Recipe = ({ seconds, random }) => {
@@ -145,18 +144,14 @@ export const drumRoll: Recipe = ({ seconds, random, recordings }) => {
   const finish = seconds - 2.2;
   const swell = through(
     [0, 1],
-    [0.5, 0.8],
-    [finish - 0.05, 1.7],
+    [0.5, 1.1],
+    [finish - 0.05, 1.9],
     [finish + 0.04, 0],
   );
+  const roll = fromOnset(recordings.drumRoll);
   const drums = silence(seconds);
-  addTo(drums, shaped(recordings.drumRoll, swell));
-  addTo(
-    drums,
-    shaped(excerpt(recordings.drumRoll, 0, 0.6), struck(0.07)),
-    finish,
-    1.6,
-  );
+  addTo(drums, shaped(roll, swell));
+  addTo(drums, shaped(excerpt(roll, 0, 0.6), struck(0.07)), finish, 1.6);
   addTo(
     drums,
     ringing([
@@ -166,6 +161,6 @@ export const drumRoll: Recipe = ({ seconds, random, recordings }) => {
     finish,
     0.5,
   );
-  addTo(drums, diedAway(recordings.cymbals), finish, 1.2);
+  addTo(drums, diedAway(fromOnset(recordings.cymbals)), finish, 0.9);
   return [heardIn({ ...HALL, wet: 0.25 }, drums, random)];
 };

@@ -56,7 +56,7 @@ export const thunder: Recipe = ({ seconds, random }) => {
   return inStereo(() => {
     const lumps = times(random.wander(5, 0.35, 1), random.wander(17, 0.55, 1));
     const force = times(rolls, lumps);
-    const reach = settling(900, 260, 3);
+    const reach = settling(1100, 380, 3);
     const noise = random.noise(seconds);
     const growl = lowPass(noise, (time) => reach(time) * (0.5 + force(time)));
     const rumble = blend(
@@ -99,7 +99,7 @@ export const rain: Recipe = ({ seconds, random }) => {
   for (let drop = 0; drop < seconds * NEAR_DROPS_PER_SECOND; drop++) {
     place(stage, nearDrop(random), {
       time: random.between(0, seconds),
-      gain: random.logBetween(0.1, 0.75),
+      gain: random.logBetween(0.08, 0.6),
       pan: random.between(-1, 1),
     });
   }
