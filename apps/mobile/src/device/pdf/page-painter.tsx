@@ -2,14 +2,11 @@ import type { PageShape } from '@stagecue/models';
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { PageSheet } from './page-sheet';
-import {
-  PAGE_PIXELS,
-  PAPER_COLOR,
-  type PagePainterProps,
-  sharpSize,
-} from './painting';
+import { PAPER_COLOR, type PagePainterProps, sharpSize } from './painting';
 import { useLatest } from './use-latest';
 
+/** The viewer holds the whole sheet in memory, and three pages are mounted. */
+const MOST_PIXELS = 6_000_000;
 /** Lets the current page go first, and spares pages that are flipped past. */
 const NEIGHBOUR_DELAY_MS = 150;
 
@@ -28,7 +25,7 @@ function Sheets({
   onError,
 }: PagePainterProps) {
   const box = { width, height };
-  const wanted = sharpSize(box, zoom, PAGE_PIXELS);
+  const wanted = sharpSize(box, zoom, MOST_PIXELS);
   const wantedKey = keyOf(wanted);
   const [shown, setShown] = useState<PageShape>();
   const [startedKey, setStartedKey] = useState<string>();

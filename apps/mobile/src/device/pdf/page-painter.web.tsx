@@ -1,16 +1,14 @@
 import { memo, useLayoutEffect, useRef } from 'react';
 import { openLanes, orderPainting } from './paint-queue';
-import {
-  PAGE_PIXELS,
-  PAPER_COLOR,
-  type PagePainterProps,
-  sharpSize,
-} from './painting';
+import { PAPER_COLOR, type PagePainterProps, sharpSize } from './painting';
 import { keepPicture, takePicture } from './recent-pictures';
 import { useLatest } from './use-latest';
 
-/** Just under the largest canvas that Safari allows. */
-const CURRENT_PAGE_PIXELS = 16_000_000;
+/**
+ * Without a GPU the browser copies each new picture on the main thread, where
+ * Stop all waits for it, so the deepest zoom gives up some sharpness.
+ */
+const MOST_PIXELS = 8_000_000;
 
 /** Starts the workers, so that the first page doesn't wait for pdf.js to load. */
 export const warmUpPainter: () => void = openLanes;
@@ -56,8 +54,7 @@ export const PagePainter = memo(function PagePainter({
   }, [path]);
 
   useLayoutEffect(() => {
-    const budget = current ? CURRENT_PAGE_PIXELS : PAGE_PIXELS;
-    const size = sharpSize({ width, height }, zoom, budget);
+    const size = sharpSize({ width, height }, zoom, MOST_PIXELS);
     if (!(size.width > 0 && size.height > 0)) return;
 
     function present(canvas: HTMLCanvasElement) {

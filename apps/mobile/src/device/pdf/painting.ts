@@ -19,9 +19,6 @@ export interface PagePainterProps {
 /** Paper, whatever the theme: pages are drawn on white. */
 export const PAPER_COLOR = '#fff';
 
-/** Android's viewer keeps little more than this in tiles. */
-export const PAGE_PIXELS = 6_000_000;
-
 /** The whole device pixels that make a box sharp at `zoom`, within a budget. */
 export function sharpSize(
   { width, height }: PageShape,
