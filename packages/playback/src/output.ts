@@ -50,8 +50,8 @@ export interface AudioOutput {
   close(): void;
 }
 
-export const sourceKey = (source: SoundSource) =>
-  source.type === 'file' ? `file:${source.path}` : `library:${source.key}`;
+export const recordingKey = ({ source, loop }: Recording) =>
+  `${loop}:${source.type}:${source.type === 'file' ? source.path : source.key}`;
 
 export const isStoredAt = (source: SoundSource, path: string) =>
   source.type === 'file' && source.path === path;

@@ -7,7 +7,7 @@ import {
   isStoredAt,
   type Player,
   type Recording,
-  sourceKey,
+  recordingKey,
 } from './output';
 
 /** Making a player blocks JS on Android, so it waits until a crossfade is over. */
@@ -20,7 +20,6 @@ interface Spare {
 }
 
 const recordingOf = ({ cue, source }: Sound) => ({ source, loop: cue.loop });
-const keyOf = ({ source, loop }: Recording) => `${loop}:${sourceKey(source)}`;
 
 export type PlayerPool = ReturnType<typeof createPlayerPool>;
 
@@ -83,7 +82,7 @@ export function createPlayerPool(output: AudioOutput, clock: Clock) {
     giveBack: (player: Player) => giveBack(player),
 
     takeReady(sound: Sound): Player | undefined {
-      const key = keyOf(recordingOf(sound));
+      const key = recordingKey(recordingOf(sound));
       const player = spares.get(key)?.player;
       if (!player) return undefined;
       spares.delete(key);
@@ -106,7 +105,9 @@ export function createPlayerPool(output: AudioOutput, clock: Clock) {
     },
 
     want(sounds: readonly Sound[]) {
-      wanted = new Map(sounds.map(recordingOf).map((r) => [keyOf(r), r]));
+      wanted = new Map(
+        sounds.map(recordingOf).map((r) => [recordingKey(r), r]),
+      );
       if (!loadingAhead) drop((spare) => !spare.player);
       refillAfter(0);
     },

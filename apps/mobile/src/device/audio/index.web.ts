@@ -21,7 +21,7 @@ export const output: AudioOutput = {
   playerBudget: PLAYER_BUDGET,
   async load(recording, { ahead }) {
     if (ahead) await decodedSounds.decode(recording);
-    const decoded = decodedSounds.borrow(recording.source);
+    const decoded = decodedSounds.borrow(recording);
     return createBrowserPlayer(
       decoded
         ? createBufferFeed(decoded, recording.loop)

@@ -1,7 +1,8 @@
 import { attempt, MB, type SoundSource } from '@stagecue/models';
-import { isStoredAt, type Recording, sourceKey } from '@stagecue/playback';
+import { isStoredAt, type Recording, recordingKey } from '@stagecue/playback';
 import { audioContext } from './context';
 import { readSource } from './read-source';
+import { type LoopRegion, withCleanSeam } from './wav-seam';
 
 const LONGEST_SOUND_MS = 30_000;
 /** A streamed loop has a gap at its seam, so loops are worth more memory. */
@@ -15,10 +16,12 @@ interface Entry {
   bytes: number;
   borrowers: number;
   buffer?: AudioBuffer;
+  region?: LoopRegion;
 }
 
 export interface Decoded {
   buffer: AudioBuffer;
+  region?: LoopRegion;
   giveBack(): void;
 }
 
@@ -39,29 +42,36 @@ function makeRoom(bytes: number): boolean {
   return true;
 }
 
+async function decodeWhole({ source, loop }: Recording) {
+  const stored = await readSource(source);
+  const { file, region } = loop
+    ? await withCleanSeam(stored)
+    : { file: stored };
+  const buffer = await audioContext().decodeAudioData(await file.arrayBuffer());
+  return { buffer, region };
+}
+
 export const decodedSounds = {
   /** Does nothing for a sound that is too long, does not fit or will not decode: it streams. */
-  async decode({ source, loop }: Recording) {
-    const key = sourceKey(source);
+  async decode(recording: Recording) {
+    const { source, loop } = recording;
+    const key = recordingKey(recording);
     const longestMs = loop ? LONGEST_LOOP_MS : LONGEST_SOUND_MS;
     if (entries.has(key) || source.durationMs > longestMs) return;
-    const context = audioContext();
-    const frames = (source.durationMs / 1000) * context.sampleRate;
+    const frames = (source.durationMs / 1000) * audioContext().sampleRate;
     const bytes = frames * USUAL_CHANNELS * BYTES_PER_SAMPLE;
     if (!makeRoom(bytes)) return;
     // Listed before it is decoded, so that `forget` also reaches a decode under way.
     const entry: Entry = { source, bytes, borrowers: 0 };
     entries.set(key, entry);
-    const [error, buffer] = await attempt(async () =>
-      context.decodeAudioData(await (await readSource(source)).arrayBuffer()),
-    );
+    const [error, decoded] = await attempt(() => decodeWhole(recording));
     if (error) return void entries.delete(key);
-    entry.buffer = buffer;
+    const { buffer } = Object.assign(entry, decoded);
     entry.bytes = buffer.length * buffer.numberOfChannels * BYTES_PER_SAMPLE;
   },
 
-  borrow(source: SoundSource): Decoded | undefined {
-    const key = sourceKey(source);
+  borrow(recording: Recording): Decoded | undefined {
+    const key = recordingKey(recording);
     const entry = entries.get(key);
     if (!entry?.buffer) return undefined;
     entries.delete(key);
@@ -69,6 +79,7 @@ export const decodedSounds = {
     entry.borrowers += 1;
     return {
       buffer: entry.buffer,
+      region: entry.region,
       giveBack() {
         entry.borrowers -= 1;
       },
