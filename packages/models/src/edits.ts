@@ -85,7 +85,7 @@ export function copyShow(
 }
 
 /** Every stored file that a set refers to. */
-export const mediaPaths = (show: Show): string[] =>
+export const mediaPaths = (show: Pick<Show, 'assets' | 'script'>): string[] =>
   [...Object.values(show.assets), ...(show.script ? [show.script] : [])].map(
     (file) => file.localPath,
   );

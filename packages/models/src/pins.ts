@@ -59,7 +59,7 @@ const SAME_LINE = 0.02;
  * The fewest cues whose first pins break the running order: those outside the
  * longest run that is in order. One stray pin flags itself, not all after it.
  */
-export function cuesOutOfOrder(show: Show): Set<string> {
+export function cuesOutOfOrder(show: Pinned & Pick<Show, 'cues'>): Set<string> {
   interface Link {
     cueId: string;
     position: number;

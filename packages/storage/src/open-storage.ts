@@ -46,6 +46,13 @@ export async function openStorage(device: StorageDevice) {
     rescuedFiles,
     shows,
     preferences: createPreferences(db),
+    newId: device.newId,
+    pickBytes: (name: string, bytes: Uint8Array): PickedFile => ({
+      name,
+      size: bytes.length,
+      copyTo: (path) => device.files.write(path, bytes),
+      discard() {},
+    }),
     holdMedia: media.hold,
     storedMediaPaths: () => storedMediaPaths(device.files),
     importAudio: (picked: PickedFile, task?: Task) =>

@@ -34,6 +34,7 @@ function Sheets({
   const isSharp = shown !== undefined && keyOf(shown) === wantedKey;
 
   // A neighbour's outcome is told again when it is turned to.
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a change of `current` is the reason to tell again
   useEffect(() => {
     if (isSharp) listeners.current.onDrawn?.();
     else if (error) listeners.current.onError(error);

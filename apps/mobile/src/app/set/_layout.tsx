@@ -1,0 +1,1 @@
+export { WorkspaceRoute as default } from '@/routes/workspace/route';

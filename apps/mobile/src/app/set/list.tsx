@@ -1,0 +1,1 @@
+export { ListRoute as default } from '@/routes/list/route';

@@ -1,0 +1,1 @@
+export { PadRoute as default } from '@/routes/pad/route';

@@ -1,0 +1,1 @@
+export { ScriptRoute as default } from '@/routes/script/route';

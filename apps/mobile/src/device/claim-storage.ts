@@ -1,0 +1,17 @@
+import { Directory } from 'expo-file-system';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { plainPath, storedFolder } from './stored-file';
+
+/** Keeps the app's data out of iCloud. Android does it with `allowBackup`, and there this call never settles. */
+export async function claimStorage(_onWaiting: () => void) {
+  if (Platform.OS !== 'ios') return;
+  const databases = new Directory(
+    `file://${encodeURI(defaultDatabaseDirectory)}`,
+  );
+  for (const folder of [storedFolder(''), databases]) {
+    folder.create({ intermediates: true, idempotent: true });
+    await BlobUtil.ios.excludeFromBackupKey(plainPath(folder));
+  }
+}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Heading, Words } from './text';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+  isError?: boolean;
+}
+
+/** Fills a screen that has nothing to show, and says what to do next. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isError,
+  children,
+}: EmptyStateProps) {
+  return (
+    <ScrollView contentContainerClassName="grow justify-center p-4">
+      <Card className="w-full max-w-120 self-center">
+        <View className="items-center gap-2 py-2">
+          <Icon name={icon} tone={isError ? 'alarm' : 'live'} size={40} />
+          <Heading className="text-center">{title}</Heading>
+          <Words
+            role={isError ? 'alert' : undefined}
+            tone="muted"
+            className="text-center"
+          >
+            {message}
+          </Words>
+        </View>
+        {children}
+      </Card>
+    </ScrollView>
+  );
+}
