@@ -42,7 +42,7 @@ export function Choice<Value extends string>({
         >
           <Words
             tight
-            face="display"
+            face="bold"
             size="base"
             tone={option === value ? 'ground' : 'ink'}
           >

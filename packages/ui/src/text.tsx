@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const TONES = {
   ink: 'text-ink',
@@ -31,6 +31,11 @@ const FACES = {
   display: 'font-display',
 };
 
+// Pixelify joins "fi" into an A, and JetBrains Mono redraws typed text such as "->".
+const NO_LIGATURES: TextStyle = {
+  fontVariant: ['no-common-ligatures', 'no-contextual'],
+};
+
 export const MAX_TEXT_SCALE = 2;
 const TIGHT_TEXT_SCALE = 1.2;
 
@@ -59,6 +64,7 @@ export function Words({
   return (
     <Text
       className={clsx(TONES[tone], SIZES[size], FACES[legible], className)}
+      style={NO_LIGATURES}
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : MAX_TEXT_SCALE}
       numberOfLines={tight ? 1 : undefined}
       {...props}

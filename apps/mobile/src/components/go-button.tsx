@@ -18,7 +18,7 @@ export function GoButton({ size }: { size: 'bar' | 'stage' }) {
     >
       <Words
         tight
-        face="display"
+        face="bold"
         size={size === 'bar' ? '2xl' : '4xl'}
         tone={ready ? 'night' : 'muted'}
       >

@@ -55,7 +55,7 @@ interface LibrarySheetProps {
 export function LibrarySheet({ onUse, close }: LibrarySheetProps) {
   useEffect(() => endPreview, []);
   return (
-    <Sheet title="SE library" size="tall" onClose={close}>
+    <Sheet title="Sound library" size="tall" onClose={close}>
       {LIBRARY.map((sound) => (
         <LibraryRow
           key={sound.key}
