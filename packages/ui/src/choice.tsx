@@ -64,7 +64,7 @@ export function SwatchChoice({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap gap-1"
+      className="max-w-144 flex-row flex-wrap"
     >
       {options.map((swatch) => (
         <Press

@@ -63,7 +63,13 @@ export function Words({
     face === 'display' && /\d/.test(String(props.children)) ? 'bold' : face;
   return (
     <Text
-      className={clsx(TONES[tone], SIZES[size], FACES[legible], className)}
+      className={clsx(
+        'min-w-0',
+        TONES[tone],
+        SIZES[size],
+        FACES[legible],
+        className,
+      )}
       style={NO_LIGATURES}
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : MAX_TEXT_SCALE}
       numberOfLines={tight ? 1 : undefined}
@@ -73,7 +79,9 @@ export function Words({
 }
 
 export function Heading(props: WordsProps) {
-  return <Words role="heading" face="display" size="xl" {...props} />;
+  return (
+    <Words role="heading" aria-level={2} face="display" size="xl" {...props} />
+  );
 }
 
 /** The small label above a heading or a field. */

@@ -31,7 +31,6 @@ export function LiveRoute() {
       <View className="flex-row gap-2">
         <Button
           name="Back"
-          icon="skip-previous"
           size="small"
           className="grow"
           disabled={pointer === 0}
@@ -46,7 +45,6 @@ export function LiveRoute() {
         />
         <Button
           name="Skip"
-          icon="skip-next"
           size="small"
           className="grow"
           disabled={pointer >= cues.length}

@@ -27,7 +27,9 @@ export function SetsRoute() {
             <View className="flex-row items-center gap-3 pb-1">
               <View className="flex-1">
                 <Eyebrow>Stage Sound Cue</Eyebrow>
-                <Heading size="2xl">Sound sets</Heading>
+                <Heading aria-level={1} size="2xl">
+                  Sound sets
+                </Heading>
               </View>
               <IconButton
                 name="About and appearance"

@@ -48,6 +48,7 @@ export function SeverityHeading({ severity, count }: Group) {
   return (
     <Eyebrow
       role="heading"
+      aria-level={3}
       className="px-2 pt-4 pb-2"
     >{`${SEVERITIES[severity].heading} · ${count}`}</Eyebrow>
   );

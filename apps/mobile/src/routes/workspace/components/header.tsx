@@ -20,6 +20,7 @@ export function Header() {
         onPress={leaveSet}
       />
       <Heading
+        aria-level={1}
         tight
         face="bold"
         size="base"
