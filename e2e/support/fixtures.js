@@ -3,11 +3,21 @@ import { launchApp } from './launch.js';
 
 export { expect };
 
+const ACTION_TIMEOUT_MS = 20_000;
+
 /** `app.restart()` resolves to a new page; the old one is closed. */
 export const test = base.extend({
   servedFolder: [undefined, { option: true }],
+  airplaneMode: [false, { option: true }],
   app: async (
-    { servedFolder, viewport, hasTouch, colorScheme, deviceScaleFactor },
+    {
+      servedFolder,
+      airplaneMode,
+      viewport,
+      hasTouch,
+      colorScheme,
+      deviceScaleFactor,
+    },
     use,
   ) => {
     const faults = [];
@@ -15,6 +25,7 @@ export const test = base.extend({
       context.on('weberror', (failure) =>
         faults.push(`Page error: ${failure.error().stack ?? failure.error()}`),
       );
+      context.setDefaultTimeout(ACTION_TIMEOUT_MS);
       await context.route(
         ({ origin }) => origin !== url,
         (route) => {
@@ -22,6 +33,17 @@ export const test = base.extend({
           return route.abort('internetdisconnected');
         },
       );
+      if (!airplaneMode) return;
+      // The browser has no network at all, and the app's files come from the test, as from an installed app.
+      await context.setOffline(true);
+      await context.route(`${url}/**`, async (route) => {
+        const response = await fetch(route.request().url());
+        await route.fulfill({
+          status: response.status,
+          contentType: response.headers.get('content-type') ?? undefined,
+          body: Buffer.from(await response.arrayBuffer()),
+        });
+      });
     }
     const app = await launchApp({
       folder: servedFolder,

@@ -11,7 +11,8 @@ import sirv from 'sirv';
 import { startLoopback } from './loopback.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const APP_BUILD = join(ROOT, 'apps/mobile/dist');
+export const APP_BUILD =
+  process.env.APP_BUILD ?? join(ROOT, 'apps/mobile/dist');
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 

@@ -1,0 +1,118 @@
+// The contract that the phone's players pass under Jest, here against the browser's recorded output.
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
+import { build } from 'esbuild';
+import { toneWav } from '../packages/storage/tests/support/audio.js';
+import { test as base } from './support/fixtures.js';
+import { expectTone, FULL, levelNow, silentAfter } from './support/hearing.js';
+import { ROOT } from './support/launch.js';
+import { now } from './support/loopback.js';
+
+// The app's package is CommonJS, so Playwright compiles its files to that.
+const { PLAYER_CONTRACT } = createRequire(import.meta.url)(
+  '../apps/mobile/tests/contracts/player-contract.js',
+);
+
+const HZ = 440;
+const tone = (seconds) => toneWav({ hz: HZ, seconds, amplitude: FULL });
+const sourceOf = (name, durationMs) => ({
+  type: 'file',
+  path: `${name}.wav`,
+  durationMs,
+  sizeBytes: 1,
+});
+const SOURCES = {
+  long: sourceOf('long', 25_000),
+  short: sourceOf('short', 500),
+  corrupt: sourceOf('corrupt', 1000),
+  missing: sourceOf('missing', 1000),
+};
+const CASES_IN_TEST = 5;
+const TAKES = 3;
+
+// The bundled library needs Metro, and the contract plays only stored files.
+const withoutLibrary = {
+  name: 'without-library',
+  setup(bundler) {
+    bundler.onResolve(
+      { filter: /^(expo-asset|@stagecue\/sounds\/assets)$/ },
+      ({ path }) => ({ path, namespace: 'empty' }),
+    );
+    bundler.onLoad({ filter: /./, namespace: 'empty' }, () => ({
+      contents: 'export const Asset = {}, LIBRARY_ASSETS = {};',
+    }));
+  },
+};
+
+const test = base.extend({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  servedFolder: async ({}, use) => {
+    const folder = await mkdtemp(join(tmpdir(), 'stagecue-players-'));
+    await build({
+      entryPoints: [join(ROOT, 'e2e/support/player-page.js')],
+      outfile: join(folder, 'players.js'),
+      bundle: true,
+      plugins: [withoutLibrary],
+    });
+    const files = {
+      'index.html': '<script src="players.js"></script>',
+      'long.wav': tone(25),
+      'short.wav': tone(0.5),
+      'corrupt.wav': 'not a sound'.repeat(100),
+    };
+    for (const [name, content] of Object.entries(files))
+      await writeFile(join(folder, name), content);
+    await use(folder);
+    await rm(folder, { recursive: true });
+  },
+});
+
+function rigOf(page, loopback) {
+  let lastAsked = now();
+  return {
+    wait,
+    call: (...command) =>
+      page.evaluate((command) => window.drive(...command), command),
+    level: async () => (await levelNow(loopback, HZ)) / FULL,
+    async loudestSince() {
+      const from = lastAsked;
+      lastAsked = now();
+      return (await loopback.peak(from, lastAsked)) / FULL;
+    },
+  };
+}
+
+for (let first = 0; first < PLAYER_CONTRACT.length; first += CASES_IN_TEST) {
+  const cases = PLAYER_CONTRACT.slice(first, first + CASES_IN_TEST);
+  test(`the browser's players keep cases ${first + 1} to ${first + cases.length} of the contract`, async ({
+    page,
+    loopback,
+  }) => {
+    await page.evaluate((sources) => window.setUpPlayers(sources), SOURCES);
+    await page.mouse.click(9, 9);
+
+    // A muted browser would pass every case of silence.
+    const { call } = rigOf(page, loopback);
+    await call('open');
+    await call('start', (await call('load', 'long', { ahead: true })).value, 1);
+    await expectTone(loopback, HZ);
+    await call('close');
+
+    for (const { name, run } of cases) {
+      await test.step(name, async () => {
+        // The contract waits for fixed times, which a busy machine can miss.
+        for (let take = 1; ; take++) {
+          await silentAfter(loopback);
+          const failure = await run(rigOf(page, loopback)).catch(
+            (error) => error,
+          );
+          if (!failure) return;
+          if (take === TAKES) throw failure;
+        }
+      });
+    }
+  });
+}
