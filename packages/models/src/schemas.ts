@@ -22,7 +22,8 @@ export type CueKind = (typeof CUE_KINDS)[number];
 export type CueColor = (typeof CUE_COLORS)[number];
 
 const id = () => string().required();
-const count = () => number().integer().min(0).required();
+const count = () =>
+  number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
 const sha256 = () =>
   string()
     .required()
