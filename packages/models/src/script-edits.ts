@@ -43,7 +43,19 @@ export const deletePin =
 export function shiftPage(page: number, shifts: readonly PageShift[]) {
   const earlier = shifts.filter(({ afterPage }) => page > afterPage);
   if (earlier.some(({ afterPage, by }) => page <= afterPage - by)) return null;
-  return earlier.reduce((moved, { by }) => moved + by, page);
+  let moved = page;
+  // A page that two removals both name is removed once.
+  let removedTo = 0;
+  for (const shift of earlier.sort((a, b) => a.afterPage - b.afterPage)) {
+    if (shift.by > 0) {
+      moved += shift.by;
+      continue;
+    }
+    const from = Math.max(removedTo, shift.afterPage);
+    removedTo = Math.max(from, shift.afterPage - shift.by);
+    moved -= removedTo - from;
+  }
+  return moved;
 }
 
 /** A pin whose page is gone waits in the tray; none is dropped or guessed. */
