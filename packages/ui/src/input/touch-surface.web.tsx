@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { type PointerEvent, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { holdScroll } from './focus.web';
 import type { Touch, TouchSurfaceProps } from './touch';
 
 const WHEEL_PX_PER_DOUBLING = 300;
@@ -14,6 +15,17 @@ function within(
   return { x: clientX - left, y: clientY - top };
 }
 
+/** If a surface goes while it is held, the finger's click would land on whatever took its place. */
+function dropStrayClick({ target }: TouchEvent) {
+  target?.addEventListener(
+    'touchend',
+    (end) => {
+      if (!(target as Node).isConnected && end.cancelable) end.preventDefault();
+    },
+    { once: true },
+  );
+}
+
 /** Reports each finger on its own. React Native's responder follows one control at a time. */
 export function TouchSurface({
   onTouch,
@@ -25,6 +37,18 @@ export function TouchSurface({
   const view = useRef<View>(null);
   // Kept from the first contact: measuring again would force a layout just before the sound.
   const origins = useRef(new Map<number, { x: number; y: number }>());
+
+  useEffect(() => {
+    const element = view.current as unknown as HTMLElement;
+    element.addEventListener('touchstart', dropStrayClick, { passive: true });
+    return () => element.removeEventListener('touchstart', dropStrayClick);
+  }, []);
+
+  // Left to the browser, a swipe ends as an unseen fling, which swallows the next tap on a button.
+  useEffect(() => {
+    if (scrolls) return;
+    return holdScroll(view.current as unknown as HTMLElement, () => true);
+  }, [scrolls]);
 
   useEffect(() => {
     if (!onWheelZoom) return;

@@ -13,6 +13,7 @@ export function useRowSwipe(list: ListGeometry, enabled: boolean) {
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const slide = useSharedValue(0);
   const start = useRef({ y: 0, slide: 0 });
+  const swiping = useRef(false);
 
   function close() {
     slide.set(0);
@@ -30,6 +31,7 @@ export function useRowSwipe(list: ListGeometry, enabled: boolean) {
     })
     .onStart(() => {
       list.guard.interrupt();
+      swiping.current = true;
       const cueId = list.cues[rowAt(list, start.current.y)]?.id ?? null;
       start.current.slide = cueId === swipedId ? slide.get() : 0;
       slide.set(start.current.slide);
@@ -39,10 +41,17 @@ export function useRowSwipe(list: ListGeometry, enabled: boolean) {
       slide.set(clamp(start.current.slide + translationX, -SWIPE_TILES_PX, 0)),
     )
     .onEnd(({ translationX }) => {
+      swiping.current = false;
       if (translationX < -SWIPE_TILES_PX / 4)
         slide.set(withTiming(-SWIPE_TILES_PX, SETTLE));
       else close();
     });
 
-  return { swipedId: enabled ? swipedId : null, slide, close, gesture };
+  return {
+    swipedId: enabled ? swipedId : null,
+    slide,
+    close,
+    gesture,
+    isHeld: () => swiping.current,
+  };
 }

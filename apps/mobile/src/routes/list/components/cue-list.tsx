@@ -49,10 +49,11 @@ export function CueList({
   const { drag, fingerY, isHeld, gestures } = useRowDrag(list, movable);
   const swipe = useRowSwipe(list, editable && !picked);
 
-  useEffect(
-    () => (frame.current ? holdScroll(frame.current, isHeld) : undefined),
-    [isHeld],
-  );
+  // A swipe too: left to a browser it ends as an unseen fling, which swallows the tap on a tile.
+  useEffect(() => {
+    if (frame.current)
+      return holdScroll(frame.current, () => isHeld() || swipe.isHeld());
+  }, [isHeld, swipe.isHeld]);
 
   function renderRow({ item: cue, index }: { item: Cue; index: number }) {
     if (picked)
