@@ -17,10 +17,12 @@ export interface Archive {
 }
 
 // Explorer's older zips use backslashes.
-const partsOf = (entry: ZipEntry) => entry.name.split(/[\\/]/);
+const partsOf = (name: string) => name.split(/[\\/]/);
 
-const leavesFolder = (entry: ZipEntry) =>
-  /^([\\/]|[a-z]:)/i.test(entry.name) || partsOf(entry).includes('..');
+function refuseIfOutside(name: string) {
+  if (!/^([\\/]|[a-z]:)/i.test(name) && !partsOf(name).includes('..')) return;
+  throw new Refusal(`The path "${name}" leaves the backup's folder.`);
+}
 
 export const checksumRefusal = (item: string) =>
   new Refusal(
@@ -56,18 +58,15 @@ export async function readArchive(
 ): Promise<Archive> {
   const [unreadable, all] = await attempt(() => zip.entries(archivePath));
   if (unreadable) {
+    // zip.js rejects such a path itself, and names it.
+    if ('filename' in unreadable) refuseIfOutside(String(unreadable.filename));
     throw new Refusal(
       'This is not a backup: it is not a zip file, or it is cut short.',
     );
   }
-  const escaping = all.find(leavesFolder);
-  if (escaping) {
-    throw new Refusal(
-      `The path "${escaping.name}" leaves the backup's folder.`,
-    );
-  }
+  for (const { name } of all) refuseIfOutside(name);
   const manifests = all.filter((entry) => {
-    const parts = partsOf(entry);
+    const parts = partsOf(entry.name);
     return parts.at(-1) === MANIFEST_NAME && !parts.includes('__MACOSX');
   });
   const [found, another] = manifests;
