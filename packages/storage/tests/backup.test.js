@@ -87,16 +87,8 @@ test.each([
     () => zipOf([['manifest.json', new Uint8Array(LIMITS.manifestBytes + 1)]]),
     '"manifest.json" is larger than the limit of 20 MB',
   ],
-  [
-    'a path upward',
-    plus('../a.wav'),
-    /leaves the backup's folder|not a backup/,
-  ],
-  [
-    'an absolute path',
-    plus('/a.wav'),
-    /leaves the backup's folder|not a backup/,
-  ],
+  ['a path upward', plus('../a.wav'), '"../a.wav" leaves'],
+  ['an absolute path', plus('/a.wav'), '"/a.wav" leaves'],
   [
     'an unknown version',
     changed((m) => Object.assign(m, { formatVersion: 2 })),
@@ -160,6 +152,12 @@ test.each([
     await expectWhole(app);
   },
 );
+
+test('refuses a path upward that the zip library lets through', async () => {
+  app.device.zip.entries = async () => [{ name: 'a\\..\\..\\b.wav', size: 1 }];
+  await expect(restore(app, backup)).rejects.toThrow('b.wav" leaves');
+  await expectWhole(app);
+});
 
 test('a restored set has fresh ids and outlives its original', async () => {
   app = await start(originDisk);
