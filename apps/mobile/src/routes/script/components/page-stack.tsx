@@ -15,10 +15,15 @@ import { PagePainter } from '@/device/pdf/page-painter';
 import { reportUnpaintedPage, usePages } from '@/stores/script-pages';
 import { useView } from '@/stores/view';
 
+/** By a transform, because layout snaps to whole pixels and the zoom multiplies that slip under the pins. */
 const centred = (size: Size, window: Size) => ({
   ...size,
-  left: (window.width - size.width) / 2,
-  top: (window.height - size.height) / 2,
+  left: 0,
+  top: 0,
+  transform: [
+    { translateX: (window.width - size.width) / 2 },
+    { translateY: (window.height - size.height) / 2 },
+  ],
 });
 
 interface PageStackProps {
