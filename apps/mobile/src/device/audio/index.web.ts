@@ -1,7 +1,7 @@
 import type { AudioOutput, Clock } from '@stagecue/playback';
 import { createBufferFeed } from './browser/buffer-feed';
 import { session } from './browser/context';
-import { decodedSounds } from './browser/decoded-sounds';
+import { decodedSounds, isShortLoop } from './browser/decoded-sounds';
 import { loadElement } from './browser/media-element';
 import { createBrowserPlayer } from './browser/player';
 import { readStored } from './browser/read-source';
@@ -20,7 +20,7 @@ export const clock: Clock = {
 export const output: AudioOutput = {
   playerBudget: PLAYER_BUDGET,
   async load(recording, { ahead }) {
-    if (ahead) await decodedSounds.decode(recording);
+    if (ahead || isShortLoop(recording)) await decodedSounds.decode(recording);
     const decoded = decodedSounds.borrow(recording);
     return createBrowserPlayer(
       decoded

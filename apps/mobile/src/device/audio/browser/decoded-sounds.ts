@@ -15,6 +15,7 @@ interface Entry {
   source: SoundSource;
   bytes: number;
   borrowers: number;
+  decoding?: Promise<void>;
   buffer?: AudioBuffer;
   region?: LoopRegion;
 }
@@ -51,23 +52,33 @@ async function decodeWhole({ source, loop }: Recording) {
   return { buffer, region };
 }
 
+async function fill(entry: Entry, recording: Recording) {
+  const [error, decoded] = await attempt(() => decodeWhole(recording));
+  if (error) return void entries.delete(recordingKey(recording));
+  const { buffer } = Object.assign(entry, decoded);
+  entry.bytes = buffer.length * buffer.numberOfChannels * BYTES_PER_SAMPLE;
+}
+
+/** It decodes in a moment; streamed, it would have a gap on every pass. */
+export const isShortLoop = ({ source, loop }: Recording) =>
+  loop && source.durationMs <= LONGEST_SOUND_MS;
+
 export const decodedSounds = {
   /** Does nothing for a sound that is too long, does not fit or will not decode: it streams. */
   async decode(recording: Recording) {
     const { source, loop } = recording;
     const key = recordingKey(recording);
     const longestMs = loop ? LONGEST_LOOP_MS : LONGEST_SOUND_MS;
-    if (entries.has(key) || source.durationMs > longestMs) return;
+    if (entries.has(key)) return entries.get(key)?.decoding;
+    if (source.durationMs > longestMs) return;
     const frames = (source.durationMs / 1000) * audioContext().sampleRate;
     const bytes = frames * USUAL_CHANNELS * BYTES_PER_SAMPLE;
     if (!makeRoom(bytes)) return;
     // Listed before it is decoded, so that `forget` also reaches a decode under way.
     const entry: Entry = { source, bytes, borrowers: 0 };
     entries.set(key, entry);
-    const [error, decoded] = await attempt(() => decodeWhole(recording));
-    if (error) return void entries.delete(key);
-    const { buffer } = Object.assign(entry, decoded);
-    entry.bytes = buffer.length * buffer.numberOfChannels * BYTES_PER_SAMPLE;
+    entry.decoding = fill(entry, recording);
+    return entry.decoding;
   },
 
   borrow(recording: Recording): Decoded | undefined {
