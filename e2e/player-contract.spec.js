@@ -6,8 +6,16 @@ import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import { build } from 'esbuild';
 import { toneWav } from '../packages/storage/tests/support/audio.js';
-import { test as base } from './support/fixtures.js';
-import { expectTone, FULL, levelNow, silentAfter } from './support/hearing.js';
+import { test as base, expect } from './support/fixtures.js';
+import {
+  CLICK,
+  expectTone,
+  FULL,
+  levelNow,
+  roughness,
+  silentAfter,
+  TAKES,
+} from './support/hearing.js';
 import { ROOT } from './support/launch.js';
 import { now } from './support/loopback.js';
 
@@ -31,7 +39,7 @@ const SOURCES = {
   missing: sourceOf('missing', 1000),
 };
 const CASES_IN_TEST = 5;
-const TAKES = 3;
+const MOST_TAKES = 3;
 
 // The bundled library needs Metro, and the contract plays only stored files.
 const withoutLibrary = {
@@ -85,15 +93,32 @@ function rigOf(page, loopback) {
   };
 }
 
+test.beforeEach(async ({ page }) => {
+  await page.evaluate((sources) => window.setUpPlayers(sources), SOURCES);
+  await page.mouse.click(9, 9);
+});
+
+test('a short loop fired before it was made ready has no gap', async ({
+  page,
+  loopback,
+}) => {
+  const { call } = rigOf(page, loopback);
+  await call('open');
+  const { value } = await call('load', 'short', { loop: true, ahead: false });
+  await call('start', value, 1);
+  await expectTone(loopback, HZ);
+  await expect
+    .poll(() => roughness(loopback, HZ, now(), now() + 600), TAKES)
+    .toBeLessThan(CLICK);
+  await expectTone(loopback, HZ);
+});
+
 for (let first = 0; first < PLAYER_CONTRACT.length; first += CASES_IN_TEST) {
   const cases = PLAYER_CONTRACT.slice(first, first + CASES_IN_TEST);
   test(`the browser's players keep cases ${first + 1} to ${first + cases.length} of the contract`, async ({
     page,
     loopback,
   }) => {
-    await page.evaluate((sources) => window.setUpPlayers(sources), SOURCES);
-    await page.mouse.click(9, 9);
-
     // A muted browser would pass every case of silence.
     const { call } = rigOf(page, loopback);
     await call('open');
@@ -110,7 +135,7 @@ for (let first = 0; first < PLAYER_CONTRACT.length; first += CASES_IN_TEST) {
             (error) => error,
           );
           if (!failure) return;
-          if (take === TAKES) throw failure;
+          if (take === MOST_TAKES) throw failure;
         }
       });
     }
