@@ -1,43 +1,35 @@
 import type { Voice } from '@stagecue/playback';
 import { ProgressLine, ProgressRing } from '@stagecue/ui';
 import { useEffect } from 'react';
-import {
-  cancelAnimation,
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { elapsedMs } from '@/stores/voices';
 
-// A very short loop is not chased round every pass.
-const SHORTEST_PASS_MS = 100;
+// Every line and ring steps together. Animating each frame kept a browser too busy for Stop all.
+const STEP_MS = 100;
+const steppers = new Set<() => void>();
+let ticker: ReturnType<typeof setInterval> | undefined;
+
+function onEveryStep(step: () => void) {
+  if (steppers.size === 0) {
+    ticker = setInterval(() => {
+      for (const each of steppers) each();
+    }, STEP_MS);
+  }
+  steppers.add(step);
+  step();
+  return () => {
+    steppers.delete(step);
+    if (steppers.size === 0) clearInterval(ticker);
+  };
+}
 
 function useVoiceProgress(voice: Voice) {
   const progress = useSharedValue(0);
   useEffect(() => {
-    const { durationMs } = voice.sound.source;
-    let nextPass: ReturnType<typeof setTimeout> | undefined;
-    function run() {
-      const elapsed = elapsedMs(voice);
-      progress.set(elapsed / (durationMs || 1));
-      if (voice.state === 'paused' || voice.state === 'loading') return;
-      const duration = Math.max(0, durationMs - elapsed);
-      progress.set(
-        withTiming(1, {
-          duration,
-          easing: Easing.linear,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
-      if (voice.sound.cue.loop)
-        nextPass = setTimeout(run, Math.max(duration, SHORTEST_PASS_MS));
-    }
-    run();
-    return () => {
-      clearTimeout(nextPass);
-      cancelAnimation(progress);
-    };
+    const durationMs = voice.sound.source.durationMs || 1;
+    return onEveryStep(() =>
+      progress.set(Math.min(1, elapsedMs(voice) / durationMs)),
+    );
   }, [voice, progress]);
   return progress;
 }

@@ -12,6 +12,7 @@ import type { Touch, TouchSurfaceProps } from './touch';
 export function TouchSurface({
   onTouch,
   scrolls,
+  locates,
   onWheelZoom,
   ...props
 }: TouchSurfaceProps) {

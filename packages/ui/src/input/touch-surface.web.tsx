@@ -30,6 +30,7 @@ function dropStrayClick({ target }: TouchEvent) {
 export function TouchSurface({
   onTouch,
   scrolls,
+  locates = true,
   onWheelZoom,
   className,
   ...props
@@ -74,7 +75,9 @@ export function TouchSurface({
     if (phase === 'down' && event.button === 0) {
       origins.current.set(
         id,
-        within(currentTarget, { clientX: 0, clientY: 0 }),
+        locates
+          ? within(currentTarget, { clientX: 0, clientY: 0 })
+          : { x: 0, y: 0 },
       );
     }
     const origin = origins.current.get(id);

@@ -15,6 +15,8 @@ export interface TouchSurfaceProps extends ViewProps {
   onTouch(touch: Touch): void;
   /** Lets a list scroll from a touch that starts here. */
   scrolls?: boolean;
+  /** Off when `x` and `y` are not needed: finding them forces a browser to lay out first. */
+  locates?: boolean;
   /** A mouse wheel or a trackpad pinch, in a browser. */
   onWheelZoom?(factor: number, at: { x: number; y: number }): void;
 }

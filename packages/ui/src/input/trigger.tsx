@@ -54,6 +54,7 @@ export function Trigger({
       role="button"
       aria-label={name}
       scrolls={Boolean(movedSince)}
+      locates={false}
       onTouch={follow}
       className={clsx(className, pressed ? 'opacity-70' : 'opacity-100')}
       {...activation(onFire, actions)}
