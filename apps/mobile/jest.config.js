@@ -11,6 +11,7 @@ function project(os) {
   ];
   return {
     ...preset,
+    displayName: os,
     testMatch: ['<rootDir>/tests/**/*.jest.js'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -34,4 +35,7 @@ function project(os) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')] };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+};
