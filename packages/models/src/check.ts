@@ -1,4 +1,5 @@
 import { audioOf, sourceOf } from './cues';
+import { cannotDecode } from './failures';
 import { countOf, cueLabel, foldText, formatBytes } from './format';
 import { LIMITS } from './limits';
 import { repeatedNumbers } from './numbering';
@@ -24,6 +25,8 @@ export type ScriptHealth =
 /** The files as they are now. */
 export interface FileHealth {
   audio: ReadonlyMap<string, AudioHealth>;
+  /** By path, the codec of each file that this device cannot decode. */
+  undecodable: ReadonlyMap<string, string>;
   script: ScriptHealth;
   scriptBytes: number;
 }
@@ -32,6 +35,7 @@ const FINDINGS = {
   ok: ['ok', 'Ready.'],
   'audio-missing': ['error', 'Its audio file is missing.'],
   'audio-unreadable': ['error', 'Its audio file is unreadable.'],
+  'audio-undecodable': ['error', 'Replace it with an MP3 or a 16-bit WAV.'],
   'no-source': ['error', 'It has no audio.'],
   'zero-duration': ['error', 'Its audio has zero duration.'],
   'script-missing': ['error', 'Script missing: its file is gone.'],
@@ -54,12 +58,23 @@ const FINDINGS = {
 type Code = keyof typeof FINDINGS;
 type Item = Pick<CheckResult, 'itemType' | 'itemId' | 'title'>;
 
-function resultsFor(item: Item, found: (Code | false)[]): CheckResult[] {
-  const codes = found.filter((code) => code !== false && code !== 'ok');
-  return (codes.length > 0 ? codes : (['ok'] as const)).map((code) => {
-    const [severity, message] = FINDINGS[code];
+/** With a `cause` that is said first, where the code alone does not tell it. */
+type Finding = Code | { code: Code; cause: string };
+
+function resultsFor(item: Item, found: (Finding | false)[]): CheckResult[] {
+  const findings = found.filter((one) => one !== false && one !== 'ok');
+  return (findings.length > 0 ? findings : (['ok'] as const)).map((one) => {
+    const code = typeof one === 'string' ? one : one.code;
+    const [severity, text] = FINDINGS[code];
+    const message = typeof one === 'string' ? text : `${one.cause} ${text}`;
     return { ...item, severity, code, message };
   });
+}
+
+function gradeAudio(path: string, health: FileHealth): Finding {
+  const codec = health.undecodable.get(path);
+  if (codec) return { code: 'audio-undecodable', cause: cannotDecode(codec) };
+  return health.audio.get(path) ?? 'audio-missing';
 }
 
 function gradeScript(script: Script, health: FileHealth) {
@@ -95,7 +110,7 @@ export function gradeShow(
     const title = `Cue ${cueLabel(cue)}`;
     return resultsFor({ itemType: 'cue', itemId: cue.id, title }, [
       !source && 'no-source',
-      file && (health.audio.get(file.path) ?? 'audio-missing'),
+      file && gradeAudio(file.path, health),
       source?.durationMs === 0 && 'zero-duration',
       cue.volume === 0 && 'silent',
       repeated.has(foldText(cue.number)) && 'repeated-number',

@@ -38,10 +38,20 @@ export function applyEdit(before: Show, edit: Edit): Show {
   };
 }
 
+type SetIdentity = Pick<Show['set'], 'id' | 'name' | 'createdAt' | 'updatedAt'>;
+
+export const emptyShow = (set: SetIdentity): Show => ({
+  set: { ...set, locked: false, scriptId: null, livePointer: 0 },
+  cues: [],
+  assets: {},
+  script: null,
+  markers: [],
+});
+
 /** The same content under fresh ids, unlocked and at the top. */
 export function copyShow(
   show: Show,
-  set: Pick<Show['set'], 'id' | 'name' | 'createdAt' | 'updatedAt'>,
+  set: SetIdentity,
   newId: () => string,
 ): Show {
   const ids = new Map<string, string>();

@@ -3,6 +3,9 @@ import { Refusal } from './result';
 export const STORAGE_FULL =
   'Storage is full. Free some space on this device and try again.';
 
+export const cannotDecode = (codec: string) =>
+  `This device cannot decode its ${codec} audio.`;
+
 // Browsers, SQLite, Android and iOS each have their own words for it.
 const FULL_DISK =
   /QuotaExceeded|disk is full|ENOSPC|no space left|enough space|out of space/i;

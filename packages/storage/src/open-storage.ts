@@ -39,7 +39,13 @@ export async function openStorage(device: StorageDevice) {
   const inTurn = pLimit(1);
   const media = createMediaStore(db, device, inTurn);
   const shows = createShows({ db, media, inTurn, newId: device.newId });
-  const parts = { device, media, shows };
+  // A probe holds a decoder, and a phone has few to spare while a show is open.
+  const probing = pLimit(1);
+  async function canDecode(path: string) {
+    const [error] = await attempt(() => probing(device.probeAudio, path));
+    return !error;
+  }
+  const parts = { device, media, shows, canDecode };
   await attempt(media.clearLeftovers);
 
   return {

@@ -1,5 +1,5 @@
 import { Cancelled, LIMITS, Refusal, STORAGE_FULL } from '@stagecue/models';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   addPlay,
   allContent,
@@ -157,6 +157,44 @@ test('refuses a path upward that the zip library lets through', async () => {
   app.device.zip.entries = async () => [{ name: 'a\\..\\..\\b.wav', size: 1 }];
   await expect(restore(app, backup)).rejects.toThrow('b.wav" leaves');
   await expectWhole(app);
+});
+
+describe.each([
+  [
+    '"Bell.wav" is larger than the limit of 2 GB',
+    Object.values(show.assets)[0],
+    LIMITS.audioBytes,
+  ],
+  [
+    '"台本.pdf" is larger than the limit of 250 MB',
+    show.script,
+    LIMITS.scriptBytes,
+  ],
+])('%s', (message, { sha256 }, limitBytes) => {
+  async function expectRefused(change) {
+    const { entries } = app.device.zip;
+    app.device.zip.entries = async (path) =>
+      (await entries(path)).map((entry) =>
+        entry.name.startsWith(sha256) ? { ...entry, ...change(entry) } : entry,
+      );
+    await expect(restore(app, backup)).rejects.toThrow(message);
+    expect(await app.shows.list()).toEqual([]);
+    await expectWhole(app);
+  }
+
+  test('is refused before it is unpacked', async () => {
+    const extractTo = vi.fn();
+    await expectRefused(() => ({ size: limitBytes + 1, extractTo }));
+    expect(extractTo).not.toHaveBeenCalled();
+  });
+
+  test('is refused when the zip understates it', () =>
+    expectRefused((entry) => ({
+      extractTo(path) {
+        app.device.state.statedSizes.set(path, limitBytes + 1);
+        return entry.extractTo(path);
+      },
+    })));
 });
 
 test('a restored set has fresh ids and outlives its original', async () => {

@@ -13,6 +13,7 @@ import {
   attach,
   expectWhole,
   exported,
+  importInto,
   restart,
   restore,
   SCRIPTS,
@@ -33,7 +34,7 @@ async function backupFromElsewhere() {
 
 const backup = await backupFromElsewhere();
 const first = await start();
-const { set, cues } = await addPlay(first);
+const { set, cues, script } = await addPlay(first);
 const oldState = await allContent(first);
 const disk = first.device.powerOff();
 
@@ -50,6 +51,7 @@ const JOBS = {
   'replacing the script': (app) =>
     attach(app, set.id, SCRIPTS[3], [{ afterPage: 1, by: 1 }]),
   'attaching the same script': (app) => attach(app, set.id, SCRIPTS[2]),
+  'drawing its pages again': (app) => app.redrawPages(script, {}),
   exporting: (app) => exported(app, set.id),
   'restoring as a new set': (app) => restore(app, backup),
   'restoring over a set': (app) => restore(app, backup, set.id),
@@ -102,3 +104,23 @@ describe.each(Object.entries(JOBS))('%s', (_, job) => {
     },
   );
 });
+
+test.each(['fail', 'kill', 'full'])(
+  'a batch with twins in it keeps exactly the cues that it reports when any step goes wrong (%s)',
+  async (kind) => {
+    const files = { 'a.wav': TONES[2], 'b.wav': TONES[2], 'c.wav': TONES[0] };
+    let report;
+    async function job(app) {
+      report = { importedPaths: [] };
+      report = await importInto(app, set.id, files);
+    }
+    for (const at of (await run(job, null)).calls.keys()) {
+      const app = await restart((await run(job, kind, at)).app);
+      expect((await app.shows.read(set.id)).cues).toHaveLength(
+        cues.length + report.importedPaths.length,
+      );
+      await expectWhole(app);
+      app.device.powerOff();
+    }
+  },
+);

@@ -113,8 +113,9 @@ describe('while attaching', () => {
   test('full storage stops the work and is not blamed on the file', async () => {
     const full = new DOMException('Full', 'QuotaExceededError');
     const write = vi.fn().mockRejectedValue(full);
-    const source = sourceOf(await textScript(5));
+    const source = sourceOf(await textScript(20));
     await expect(splitPdf(source, write)).rejects.toBe(full);
-    expect(write).toHaveBeenCalledTimes(1);
+    // The pages that were being written together, and no later one.
+    expect(write).toHaveBeenCalledTimes(8);
   });
 });

@@ -25,6 +25,23 @@ export function useImport() {
 export const dismissImportFailures = () =>
   useImports.setState({ [currentShow().set.id]: IDLE });
 
+function announce(report: ImportReport, fileCount: number) {
+  const { importedPaths, failures, stoppedBy } = report;
+  if (stoppedBy) {
+    return showToast({
+      tone: 'caution',
+      message: `Import stopped with ${importedPaths.length} of ${countOf(fileCount, 'file')} added. ${stoppedBy}`,
+    });
+  }
+  // The failures, or an Undo on offer, matter more than this news.
+  if (failures.length > 0 || useToast.getState().toast?.undo) return;
+  if (importedPaths.length === 0) return;
+  showToast({
+    tone: 'live',
+    message: `Imported ${countOf(importedPaths.length, 'cue')}.`,
+  });
+}
+
 export async function importAsCues(files: readonly PickedFile[]) {
   const setId = currentShow().set.id;
   const update = (state: ImportState) =>
@@ -44,22 +61,10 @@ export async function importAsCues(files: readonly PickedFile[]) {
   update({ running });
   const finished = await reportingFailure(async () => {
     const task = { signal: abort.signal, onProgress };
-    const { importedPaths, failures } = await services.storage.importCues(
-      setId,
-      files,
-      task,
-    );
-    update({ failures });
-    refreshPlayers(importedPaths);
-    // The failures, or an Undo on offer, matter more than this news.
-    const hasTheFloor =
-      failures.length === 0 && !useToast.getState().toast?.undo;
-    if (importedPaths.length > 0 && hasTheFloor) {
-      showToast({
-        tone: 'live',
-        message: `Imported ${countOf(importedPaths.length, 'cue')}.`,
-      });
-    }
+    const report = await services.storage.importCues(setId, files, task);
+    update({ failures: report.failures });
+    refreshPlayers(report.importedPaths);
+    announce(report, files.length);
     await Promise.all([findMissingFiles(), refreshSets()]);
   });
   if (!finished) update(IDLE);

@@ -3,6 +3,7 @@ import {
   audioOf,
   type Cue,
   clamp,
+  emptyShow,
   followPointer,
   mediaPaths,
   pointerAt,
@@ -24,21 +25,7 @@ interface ShowState {
   missingPaths: ReadonlySet<string>;
 }
 
-const NO_SHOW: Show = {
-  set: {
-    id: '',
-    name: '',
-    createdAt: '',
-    updatedAt: '',
-    locked: false,
-    scriptId: null,
-    livePointer: 0,
-  },
-  cues: [],
-  assets: {},
-  script: null,
-  markers: [],
-};
+const NO_SHOW = emptyShow({ id: '', name: '', createdAt: '', updatedAt: '' });
 
 export const useShow = create<ShowState>(() => ({
   isOpen: false,

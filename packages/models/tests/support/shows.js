@@ -1,24 +1,13 @@
 import {
   applyEdit,
+  emptyShow,
   newCueSettings,
   putPin,
   replaceScript,
   saveCue,
 } from '../../src';
 
-const EMPTY = {
-  set: {
-    id: 'set',
-    name: 'Act One',
-    locked: false,
-    scriptId: null,
-    livePointer: 0,
-  },
-  cues: [],
-  assets: {},
-  script: null,
-  markers: [],
-};
+const EMPTY = emptyShow({ id: 'set', name: 'Act One' });
 
 export const edited = (show, ...edits) => edits.reduce(applyEdit, show);
 

@@ -46,10 +46,10 @@ function filesToUnpack({ manifest, entries }: Archive) {
     const entry = entries.get(item.file);
     if (!entry)
       throw new Refusal(`"${item.fileName}" is missing from the backup.`);
-    const limit =
+    const limitBytes =
       item === manifest.script ? LIMITS.scriptBytes : LIMITS.audioBytes;
-    refuseIfLarge(item.fileName, entry.size, limit);
-    return { ...item, entry };
+    refuseIfLarge(item.fileName, entry.size, limitBytes);
+    return { ...item, entry, limitBytes };
   });
 }
 
@@ -63,17 +63,18 @@ async function unpack(
   const total = items.reduce((sum, { entry }) => sum + entry.size, 1);
   await media.needSpace(total);
   let done = 0;
-  for (const { entry, file, fileName, sha256 } of items) {
+  for (const { entry, file, fileName, sha256, limitBytes } of items) {
     const step = stepOf(task, done / total, (done + entry.size) / total);
-    await media.staged(async (folder) => {
-      const path = `${folder}/${file}`;
+    const { release } = await media.admit(async (path) => {
       await extract(entry, fileName, path, stepOf(step, 0, 0.6));
+      // The archive's own word for the size may be false.
+      const unpacked = await device.files.open(path);
+      refuseIfLarge(fileName, unpacked?.size ?? 0, limitBytes);
       const actual = await device.files.sha256(path, stepOf(step, 0.6, 1));
       if (actual !== sha256) throw checksumRefusal(fileName);
-      releases.push(
-        (await media.admit(path, sha256, extensionOf(file))).release,
-      );
+      return { sha256, extension: extensionOf(file) };
     });
+    releases.push(release);
     stopIfCancelled(task);
     step.onProgress?.(1);
     done += entry.size;
@@ -121,7 +122,7 @@ export async function openBackup(
   picked: PickedFile,
   task: Task = {},
 ): Promise<OpenBackup> {
-  const folder = parts.media.newStagingFolder();
+  const folder = parts.media.newStagingPath();
   const target = {
     path: `${folder}/backup.zip`,
     limitBytes: Number.POSITIVE_INFINITY,

@@ -1,6 +1,7 @@
 import { attempt, type Task } from '@stagecue/models';
 import type { FileReader } from '../device';
 import { damaged, soundless } from './causes';
+import type { Encoding } from './measurement';
 import { type AudioExtension, recognise } from './recognise';
 import { Source } from './source';
 
@@ -42,8 +43,10 @@ export async function inspectAudio(
   };
 }
 
-/** Reads only the head, so it misses damage further in. An unreadable file is not audio. */
-export async function looksLikeAudio(file: FileReader): Promise<boolean> {
-  const [error] = await attempt(() => recognise(new Source(file, {})));
-  return !error;
+/** Reads only the headers, so it misses damage further in. Null for what is unreadable or not audio. */
+export async function encodingOf(file: FileReader): Promise<Encoding | null> {
+  const [, encoding] = await attempt(async () =>
+    (await recognise(new Source(file, {}))).encoding(),
+  );
+  return encoding;
 }

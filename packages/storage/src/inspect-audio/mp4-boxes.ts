@@ -11,9 +11,11 @@ const MOST_BOXES = 500_000;
 /** Anything else that overruns is a foreign tag or junk after the last box. */
 const ESSENTIAL_TYPES = ['ftyp', 'moov', 'moof', 'mdat'];
 
+/** Stops early at a box of `lastType`. */
 export async function boxesIn(
   source: Source,
   parent: Pick<Part, 'start' | 'end'>,
+  lastType?: string,
 ): Promise<Part[]> {
   const boxes: Part[] = [];
   let at = parent.start;
@@ -30,6 +32,7 @@ export async function boxesIn(
     if (end > parent.end && ESSENTIAL_TYPES.includes(type)) throw cutShort();
     if (end > parent.end || end < start) break;
     boxes.push({ type, start, end });
+    if (type === lastType) break;
     at = end;
   }
   return boxes;

@@ -1,6 +1,6 @@
 import { copyProtected, cutShort, soundless } from './causes';
 import type { Part } from './fields';
-import type { Measurement } from './measurement';
+import type { Encoding, Measurement } from './measurement';
 import {
   afterDates,
   boxesAt,
@@ -33,18 +33,28 @@ const CODECS: Record<string, string> = {
   twos: 'PCM',
 };
 
-async function findSoundTrack(source: Source, movie: Part): Promise<Part> {
+async function findSoundTrack(source: Source, boxes: Part[]) {
+  const movie = boxes.find(({ type }) => type === 'moov');
+  if (!movie) throw cutShort();
   for (const track of await boxesAt(source, movie, 'trak')) {
     const handler = await fieldsAt(source, track, 'mdia/hdlr');
-    if (handler.code(8) === 'soun') return track;
+    if (handler.code(8) !== 'soun') continue;
+    const entry = await fieldsAt(source, track, `${SAMPLE_TABLE}/stsd`);
+    if (PROTECTED_CODECS.includes(entry.code(12))) throw copyProtected();
+    const codec = CODECS[entry.code(12)] ?? 'an unknown codec';
+    return { movie, track, entry, codec };
   }
   throw soundless();
 }
 
-async function nameCodec(source: Source, track: Part): Promise<string> {
-  const code = (await fieldsAt(source, track, `${SAMPLE_TABLE}/stsd`)).code(12);
-  if (PROTECTED_CODECS.includes(code)) throw copyProtected();
-  return CODECS[code] ?? 'an unknown codec';
+export async function mp4Encoding(
+  source: Source,
+  start: number,
+): Promise<Encoding> {
+  const boxes = await boxesIn(source, { start, end: source.size }, 'moov');
+  const { entry, codec } = await findSoundTrack(source, boxes);
+  // The codec's code, then its channels, sample size and sample rate.
+  return { codec, layout: [12, 32, 40].map((at) => entry.code(at)).join() };
 }
 
 /** Shows a cut that box sizes cannot: between two boxes, or in one that states no size. */
@@ -88,10 +98,7 @@ export async function measureMp4(
   start: number,
 ): Promise<Measurement> {
   const boxes = await boxesIn(source, { start, end: source.size });
-  const movie = boxes.find(({ type }) => type === 'moov');
-  if (!movie) throw cutShort();
-  const track = await findSoundTrack(source, movie);
-  const codec = await nameCodec(source, track);
+  const { movie, track, codec } = await findSoundTrack(source, boxes);
   const lastChunkAt = await lastChunkOffset(source, track);
   if (lastChunkAt >= source.size) throw cutShort();
 

@@ -2,16 +2,17 @@ import { cutShort, empty, otherFormat, unknownFormat } from './causes';
 import { textAt } from './fields';
 import { findFrame } from './frame-search';
 import { measureFrames } from './frames';
-import type { Measurement } from './measurement';
-import { measureMp4 } from './mp4';
+import type { Encoding, Measurement } from './measurement';
+import { measureMp4, mp4Encoding } from './mp4';
 import { nameOtherFormat } from './other-formats';
 import type { Source } from './source';
-import { measureWav } from './wav';
+import { measureWav, wavEncoding } from './wav';
 
 export type AudioExtension = 'mp3' | 'm4a' | 'wav' | 'aac';
 
 interface Recognised {
   extension: AudioExtension;
+  encoding(): Promise<Encoding>;
   measure(): Promise<Measurement>;
 }
 
@@ -46,15 +47,25 @@ export async function recognise(source: Source): Promise<Recognised> {
   const other = nameOtherFormat(opening);
   if (other) throw otherFormat(other);
   if (/^(RIFF|RF64|BW64).{4}WAVE/s.test(opening)) {
-    return { extension: 'wav', measure: () => measureWav(source, start) };
+    return {
+      extension: 'wav',
+      encoding: () => wavEncoding(source, start),
+      measure: () => measureWav(source, start),
+    };
   }
   if (/^.{4}(ftyp|moov|mdat|wide)/s.test(opening)) {
-    return { extension: 'm4a', measure: () => measureMp4(source, start) };
+    return {
+      extension: 'm4a',
+      encoding: () => mp4Encoding(source, start),
+      measure: () => measureMp4(source, start),
+    };
   }
   const found = findFrame(head, 0, head.length);
   if (!found) throw unknownFormat();
+  const { codec, sampleRate } = found.frame;
   return {
-    extension: found.frame.codec === 'AAC' ? 'aac' : 'mp3',
+    extension: codec === 'AAC' ? 'aac' : 'mp3',
+    encoding: async () => ({ codec, layout: String(sampleRate) }),
     measure: () => measureFrames(source, { ...found, at: start + found.at }),
   };
 }

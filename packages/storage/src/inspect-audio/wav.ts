@@ -1,6 +1,6 @@
 import { cutShort, damaged } from './causes';
 import { type Fields, isPartName, type Part } from './fields';
-import type { Measurement } from './measurement';
+import type { Encoding, Measurement } from './measurement';
 import type { Source } from './source';
 
 const RIFF_HEADER_BYTES = 12;
@@ -91,10 +91,7 @@ async function findChunks(source: Source, from: number) {
   throw at + CHUNK_HEADER_BYTES > source.size ? cutShort() : damaged();
 }
 
-export async function measureWav(
-  source: Source,
-  start: number,
-): Promise<Measurement> {
+async function readHeader(source: Source, start: number) {
   const chunks = await findChunks(source, start + RIFF_HEADER_BYTES);
   const format = await fieldsOf(source, chunks.format);
   const statedTag = format.uint(0, 2);
@@ -102,10 +99,32 @@ export async function measureWav(
   const channels = format.uint(2, 2);
   const sampleRate = format.uint(4, 4);
   if (channels === 0 || sampleRate === 0) throw damaged();
-
   const { name: codec, packing } = CODECS[tag] ?? {
     name: `WAV format ${tag}`,
   };
+  return { chunks, format, channels, sampleRate, codec, packing };
+}
+
+export async function wavEncoding(
+  source: Source,
+  start: number,
+): Promise<Encoding> {
+  const { codec, format, channels, sampleRate } = await readHeader(
+    source,
+    start,
+  );
+  const blockBytes = format.uint(12, 2);
+  return { codec, layout: `${channels} ${sampleRate} ${blockBytes}` };
+}
+
+export async function measureWav(
+  source: Source,
+  start: number,
+): Promise<Measurement> {
+  const { chunks, format, sampleRate, codec, packing } = await readHeader(
+    source,
+    start,
+  );
   const soundBytes = chunks.data.end - chunks.data.start;
   if (packing) {
     const blocks = Math.floor(soundBytes / format.uint(12, 2));

@@ -10,6 +10,8 @@ import type { MediaStore } from './media-store';
 export interface MediaParts {
   device: StorageDevice;
   media: MediaStore;
+  /** Whether this device can decode a stored file. Nothing sounds. */
+  canDecode(path: string): Promise<boolean>;
 }
 
 /** Copies a picked file into staging, refusing first if it is past the limit or cannot fit. */

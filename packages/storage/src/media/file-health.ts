@@ -9,11 +9,12 @@ import {
 } from '@stagecue/models';
 import pLimit from 'p-limit';
 import type { FileStore } from '../device';
-import { looksLikeAudio } from '../inspect-audio';
+import { encodingOf } from '../inspect-audio';
 import type { MediaParts } from './copy-in';
-import { FOLDERS, pagePath } from './paths';
+import { extensionOf, FOLDERS, pagePath } from './paths';
 
 const FILES_AT_ONCE = 32;
+const MOST_PROBES_ALIKE = 3;
 
 /** A quick look, by name alone. */
 export async function storedMediaPaths(files: FileStore) {
@@ -21,14 +22,48 @@ export async function storedMediaPaths(files: FileStore) {
   return new Set(names.map((name) => `${FOLDERS.media}/${name}`));
 }
 
-async function audioHealth(files: FileStore, asset: AudioAsset) {
-  const [error, health] = await attempt(async (): Promise<AudioHealth> => {
+async function readHeaders(files: FileStore, asset: AudioAsset) {
+  const [, found] = await attempt(async () => {
     const file = await files.open(asset.localPath);
     if (!file) return 'audio-missing';
-    const whole = file.size === asset.sizeBytes && (await looksLikeAudio(file));
-    return whole ? 'ok' : 'audio-unreadable';
+    return file.size === asset.sizeBytes ? encodingOf(file) : null;
   });
-  return error ? 'audio-unreadable' : health;
+  return found ?? 'audio-unreadable';
+}
+
+/** Of files that are encoded alike, one that decodes speaks for the rest, and so do a few that all fail. */
+async function refusedAmong({ canDecode }: MediaParts, paths: string[]) {
+  for (const [index, path] of paths.slice(0, MOST_PROBES_ALIKE).entries()) {
+    if (await canDecode(path)) return paths.slice(0, index);
+  }
+  return paths;
+}
+
+// Import probes every file, but a restored one may come from a device with other decoders.
+async function audioHealth(parts: MediaParts, assets: AudioAsset[]) {
+  const byPath = new Map(assets.map((asset) => [asset.localPath, asset]));
+  const headers = await pLimit(FILES_AT_ONCE).map(
+    [...byPath],
+    async ([path, asset]) =>
+      [path, await readHeaders(parts.device.files, asset)] as const,
+  );
+  const audio = new Map<string, AudioHealth>();
+  const alike = new Map<string, { codec: string; paths: string[] }>();
+  for (const [path, found] of headers) {
+    audio.set(path, typeof found === 'string' ? found : 'ok');
+    if (typeof found === 'string') continue;
+    const key = `${extensionOf(path)} ${found.codec} ${found.layout}`;
+    const group = alike.get(key) ?? { codec: found.codec, paths: [] };
+    group.paths.push(path);
+    alike.set(key, group);
+  }
+  const undecodable = new Map<string, string>();
+  for (const { codec, paths } of alike.values()) {
+    for (const path of await refusedAmong(parts, paths)) {
+      undecodable.set(path, codec);
+    }
+  }
+  return { audio, undecodable };
 }
 
 // The hash stands in for the page count: a script is never parsed while sound may play.
@@ -51,20 +86,12 @@ export async function examineFiles(
   { assets, script }: Show,
 ): Promise<FileHealth> {
   const { files } = parts.device;
-  const byPath = new Map(
-    Object.values(assets).map((asset) => [asset.localPath, asset]),
-  );
-  const audio = new Map(
-    await pLimit(FILES_AT_ONCE).map(
-      [...byPath],
-      async ([path, asset]) => [path, await audioHealth(files, asset)] as const,
-    ),
-  );
-  if (!script) return { audio, script: 'ok', scriptBytes: 0 };
+  const sounds = await audioHealth(parts, Object.values(assets));
+  if (!script) return { ...sounds, script: 'ok', scriptBytes: 0 };
   const [, health] = await attempt(() => scriptHealth(parts, script));
   const [, file] = await attempt(() => files.open(script.localPath));
   return {
-    audio,
+    ...sounds,
     script: health ?? 'script-missing',
     scriptBytes: file?.size ?? 0,
   };

@@ -2,8 +2,10 @@ import {
   type AudioAsset,
   attempt,
   Cancelled,
+  cannotDecode,
   isDiskFull,
   LIMITS,
+  onFailure,
   Refusal,
   STORAGE_FULL,
   stepOf,
@@ -24,34 +26,31 @@ export interface ImportedAudio {
 async function bringIn(
   parts: MediaParts,
   picked: PickedFile,
-  folder: string,
   task: Task,
 ): Promise<ImportedAudio> {
   const { device, media } = parts;
-  const target = { path: `${folder}/picked`, limitBytes: LIMITS.audioBytes };
-  const file = await copyIn(parts, picked, target, stepOf(task, 0, 0.4));
-  const { extension, codec, mimeType, durationMs } = await inspectAudio(
-    file,
-    stepOf(task, 0.4, 0.5),
-  );
-  // iOS chooses its decoder by the extension.
-  const staged = `${folder}/audio.${extension}`;
-  await device.files.move(target.path, staged);
-  const [unplayable] = await attempt(() => device.probeAudio(staged));
-  if (unplayable) {
-    throw new Refusal(`This device cannot decode its ${codec} audio.`);
-  }
-  const sha256 = await device.files.sha256(staged, stepOf(task, 0.5, 1));
-  stopIfCancelled(task);
-  const { path, release } = await media.admit(staged, sha256, extension);
+  const stored = await media.admit(async (path) => {
+    const target = { path, limitBytes: LIMITS.audioBytes };
+    const file = await copyIn(parts, picked, target, stepOf(task, 0, 0.4));
+    const facts = await inspectAudio(file, stepOf(task, 0.4, 0.5));
+    const sha256 = await device.files.sha256(path, stepOf(task, 0.5, 1));
+    stopIfCancelled(task);
+    return { ...facts, sha256, sizeBytes: file.size };
+  });
+  const { path, release, codec, extension, mimeType, sizeBytes } = stored;
+  // Probed under its final name, because iOS chooses its decoder by the extension.
+  await onFailure(async () => {
+    if (!(await parts.canDecode(path))) throw new Refusal(cannotDecode(codec));
+    stopIfCancelled(task);
+  }, release);
   const asset = {
     id: device.newId(),
     fileName: picked.name || `audio.${extension}`,
     localPath: path,
     mimeType,
-    sizeBytes: file.size,
-    durationMs: Math.round(durationMs),
-    sha256,
+    sizeBytes,
+    durationMs: stored.durationMs,
+    sha256: stored.sha256,
     importedAt: new Date().toISOString(),
   };
   return { asset, release };
@@ -62,9 +61,7 @@ export async function importAudio(
   picked: PickedFile,
   task: Task = {},
 ): Promise<ImportedAudio> {
-  const [error, imported] = await attempt(() =>
-    parts.media.staged((folder) => bringIn(parts, picked, folder, task)),
-  );
+  const [error, imported] = await attempt(() => bringIn(parts, picked, task));
   picked.discard();
   if (!error) return imported;
   if (error instanceof Cancelled) throw error;

@@ -10,60 +10,135 @@ import {
   type Task,
 } from '@stagecue/models';
 import type { PickedFile } from '../device';
-import { refuseIfLocked, type Shows } from '../shows/shows';
+import { inSmallGroups } from '../overlap';
+import { lockedMessage, refuseIfLocked, type Shows } from '../shows/shows';
 import type { MediaParts } from './copy-in';
-import { importAudio } from './import-audio';
+import { type ImportedAudio, importAudio } from './import-audio';
 
 export interface ImportReport {
   importedPaths: string[];
   failures: { fileName: string; cause: string }[];
+  /** Why the set would take no more cues, such as its lock. */
+  stoppedBy: string | null;
 }
 
 export type ShowParts = MediaParts & { shows: Shows };
 
-/** One cue a file. A bad file is reported and the rest go on; Cancel keeps those already in. */
+interface Batch {
+  parts: ShowParts;
+  setId: string;
+  report: ImportReport;
+}
+
+function noteFailure({ report }: Batch, fileName: string, error: Error) {
+  report.failures.push({ fileName, cause: describeFailure(error) });
+}
+
+/** After Cancel, only the files ahead of the first unfinished one are kept, so the order has no hole. */
+async function bringInGroup(batch: Batch, group: PickedFile[], task: Task) {
+  let done = 0;
+  const outcomes = await Promise.all(
+    group.map(async (picked) => {
+      let own = 0;
+      function onProgress(fraction: number) {
+        done += fraction - own;
+        own = fraction;
+        task.onProgress?.(done / group.length);
+      }
+      const result = await attempt(() =>
+        importAudio(batch.parts, picked, { ...task, onProgress }),
+      );
+      return { fileName: picked.name, result };
+    }),
+  );
+  const kept: ImportedAudio[] = [];
+  let cancelled = false;
+  for (const { fileName, result } of outcomes) {
+    const [error, imported] = result;
+    cancelled ||= error instanceof Cancelled;
+    if (cancelled) await imported?.release();
+    else if (error) noteFailure(batch, fileName, error);
+    else kept.push(imported);
+  }
+  return kept;
+}
+
+async function addCues(batch: Batch, imported: ImportedAudio[]) {
+  const { parts, setId, report } = batch;
+  const assets = imported.map(({ asset }) => asset);
+  const [error] = await attempt(() =>
+    parts.shows.edit(setId, (show) =>
+      assets.reduce(
+        (grown, asset) => addImportedCue(parts.device.newId(), asset)(grown),
+        show,
+      ),
+    ),
+  );
+  await Promise.all(imported.map(({ release }) => release()));
+  if (error instanceof Refusal) {
+    report.stoppedBy = error.message;
+    return;
+  }
+  for (const { fileName, localPath } of assets) {
+    if (error) noteFailure(batch, fileName, error);
+    else report.importedPaths.push(localPath);
+  }
+}
+
+async function importAll(
+  batch: Batch,
+  files: readonly PickedFile[],
+  task: Task,
+) {
+  const show = await batch.parts.shows.read(batch.setId);
+  refuseIfLocked(show);
+  if (show.cues.length + files.length > LIMITS.cuesInSet) {
+    throw new Refusal(`A set can hold up to ${LIMITS.cuesInSet} cues.`);
+  }
+  let done = 0;
+  for (const group of inSmallGroups(
+    inNaturalOrder(files),
+    ({ size }) => size,
+  )) {
+    if (task.signal?.aborted || batch.report.stoppedBy) return;
+    const from = done / files.length;
+    done += group.length;
+    const step = stepOf(task, from, done / files.length);
+    const imported = await bringInGroup(batch, group, step);
+    if (imported.length > 0) await addCues(batch, imported);
+    step.onProgress?.(1);
+  }
+}
+
+/** One cue a file. A bad file is reported and the rest go on; Cancel or the lock keeps those already in. */
 export async function importCues(
   parts: ShowParts,
   setId: string,
   files: readonly PickedFile[],
-  task: Task = {},
+  { signal, onProgress }: Task = {},
 ): Promise<ImportReport> {
-  const report: ImportReport = { importedPaths: [], failures: [] };
-
-  async function importOne(picked: PickedFile, step: Task) {
-    const { asset, release } = await importAudio(parts, picked, step);
-    await parts.shows
-      .edit(setId, addImportedCue(parts.device.newId(), asset))
-      .finally(release);
-    report.importedPaths.push(asset.localPath);
-  }
-
-  async function importAll() {
-    const show = await parts.shows.read(setId);
-    refuseIfLocked(show);
-    if (show.cues.length + files.length > LIMITS.cuesInSet) {
-      throw new Refusal(`A set can hold up to ${LIMITS.cuesInSet} cues.`);
-    }
-    for (const [index, picked] of inNaturalOrder(files).entries()) {
-      const step = stepOf(
-        task,
-        index / files.length,
-        (index + 1) / files.length,
-      );
-      const [error] = await attempt(() => importOne(picked, step));
-      if (error instanceof Cancelled) return;
-      if (error) {
-        report.failures.push({
-          fileName: picked.name,
-          cause: describeFailure(error),
-        });
-      }
-      step.onProgress?.(1);
-    }
-  }
-
-  await importAll().finally(() => {
+  const report: ImportReport = {
+    importedPaths: [],
+    failures: [],
+    stoppedBy: null,
+  };
+  const stopping = new AbortController();
+  const stop = () => stopping.abort();
+  if (signal?.aborted) stop();
+  signal?.addEventListener('abort', stop);
+  // A locked show may be about to start, so even a copy under way is dropped.
+  const stopWatching = parts.shows.onCommit((show) => {
+    if (show.set.id !== setId || !show.set.locked) return;
+    report.stoppedBy = lockedMessage(show);
+    stop();
+  });
+  const task = { signal: stopping.signal, onProgress };
+  await importAll({ parts, setId, report }, files, task).finally(() => {
+    stopWatching();
+    signal?.removeEventListener('abort', stop);
     for (const picked of files) picked.discard();
   });
-  return report;
+  const allTried =
+    report.importedPaths.length + report.failures.length === files.length;
+  return allTried ? { ...report, stoppedBy: null } : report;
 }

@@ -11,6 +11,7 @@ import {
   type Task,
 } from '@stagecue/models';
 import type { FileStore, PickedFile } from '../device';
+import { inSmallGroups, together } from '../overlap';
 import { copyIn, type MediaParts } from './copy-in';
 import type { Release } from './media-store';
 import { pagePath, pagesFolder } from './paths';
@@ -21,28 +22,43 @@ export interface ImportedScript {
   release: Release;
 }
 
-/** Pages are drawn aside and then moved in, so a crash leaves no half-written one. */
-export function drawPages(
+/** A set may be showing these pages, so each is drawn aside and moved in whole. */
+function replacePages(
   { device, media }: MediaParts,
   scriptPath: string,
   task: Task,
-): Promise<PageShape[]> {
+) {
   return media.staged(async (folder) => {
     const shapes = await device.splitScript(
       scriptPath,
       folder,
       stepOf(task, 0, 0.9),
     );
-    for (let page = 1; page <= shapes.length; page += 1) {
+    const pages = shapes.map((_, index) => index + 1);
+    const groups = inSmallGroups(pages, () => 0);
+    for (const [index, group] of groups.entries()) {
       stopIfCancelled(task);
-      await device.files.move(
-        `${folder}/${page}.pdf`,
-        pagePath(scriptPath, page),
+      await together(group, (page) =>
+        device.files.move(`${folder}/${page}.pdf`, pagePath(scriptPath, page)),
       );
-      task.onProgress?.(0.9 + (0.1 * page) / shapes.length);
+      task.onProgress?.(0.9 + (0.1 * (index + 1)) / groups.length);
     }
     return shapes;
   });
+}
+
+/**
+ * The caller holds the script. One that nothing else uses is drawn straight into place:
+ * its pages go with it on release, or at the start after a crash.
+ */
+export async function drawPages(
+  parts: MediaParts,
+  scriptPath: string,
+  task: Task,
+): Promise<PageShape[]> {
+  return (await parts.media.isUnshared(scriptPath))
+    ? parts.device.splitScript(scriptPath, pagesFolder(scriptPath), task)
+    : replacePages(parts, scriptPath, task);
 }
 
 export async function hasAllPages(files: FileStore, script: Script) {
@@ -77,17 +93,11 @@ export async function importScript(
 ): Promise<ImportedScript> {
   const { device, media } = parts;
   const { sha256, path, release } = await media
-    .staged(async (folder) => {
-      const target = {
-        path: `${folder}/script.pdf`,
-        limitBytes: LIMITS.scriptBytes,
-      };
+    .admit(async (path) => {
+      const target = { path, limitBytes: LIMITS.scriptBytes };
       await copyIn(parts, picked, target, stepOf(task, 0, 0.1));
-      const sha256 = await device.files.sha256(
-        target.path,
-        stepOf(task, 0.1, 0.15),
-      );
-      return { sha256, ...(await media.admit(target.path, sha256, 'pdf')) };
+      const sha256 = await device.files.sha256(path, stepOf(task, 0.1, 0.15));
+      return { sha256, extension: 'pdf' };
     })
     .finally(() => picked.discard());
   const pageShapes = await onFailure(

@@ -6,7 +6,7 @@ import {
   STORAGE_FULL,
   type Task,
 } from '@stagecue/models';
-import type { LimitFunction } from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Database } from '../database/tables';
 import type { StorageDevice } from '../device';
 import { FOLDERS, mediaPath, pagesFolder } from './paths';
@@ -17,9 +17,15 @@ const SPARE_BYTES = 8 * MB;
 export type Release = () => Promise<void>;
 
 /** A stored file that stays until it is released, even if no set refers to it. */
-export interface HeldFile {
+interface HeldFile {
   path: string;
   release: Release;
+}
+
+/** What a stored file is named after. */
+interface Identity {
+  sha256: string;
+  extension: string;
 }
 
 export type MediaStore = ReturnType<typeof createMediaStore>;
@@ -75,41 +81,67 @@ export function createMediaStore(
     return (await files.sha256(path, task)) === sha256;
   }
 
-  const newStagingFolder = () => `${FOLDERS.staging}/${newId()}`;
+  const newStagingPath = () => `${FOLDERS.staging}/${newId()}`;
+  // One at a time, or a file could be replaced by its twin while it is being read.
+  const admitting = pLimit(1);
+  let spaceAsked: { freeBytes: Promise<number>; bytes: number } | null = null;
+
+  async function moveIn(stagedPath: string, path: string, sha256: string) {
+    // A sweep that began before the hold must finish first.
+    await inTurn(() => {});
+    const [, intact] = await attempt(() => isIntact(path, sha256));
+    if (!intact) return files.move(stagedPath, path);
+    await attempt(() => files.remove(stagedPath));
+  }
 
   return {
     hold,
     sweep,
     isIntact,
-    newStagingFolder,
+    newStagingPath,
 
+    /** Callers that ask together share one reading, and must fit in it together. */
     async needSpace(bytes: number) {
-      if ((await files.freeBytes()) < bytes + SPARE_BYTES) {
+      spaceAsked ??= {
+        bytes: SPARE_BYTES,
+        freeBytes: files.freeBytes().finally(() => {
+          spaceAsked = null;
+        }),
+      };
+      spaceAsked.bytes += bytes;
+      const asked = { ...spaceAsked };
+      if ((await asked.freeBytes) < asked.bytes) {
         throw new Refusal(STORAGE_FULL);
       }
     },
 
+    /** True when no set refers to the file and only the caller holds it. */
+    async isUnshared(path: string) {
+      return (await referenced([path])).size === 0 && holds.get(path) === 1;
+    },
+
     /** Lends a scratch folder that is gone afterwards, whatever happens. */
     async staged<T>(work: (folder: string) => Promise<T>): Promise<T> {
-      const folder = newStagingFolder();
+      const folder = newStagingPath();
       return work(folder).finally(() => attempt(() => files.remove(folder)));
     },
 
-    /** Moves a staged file into place, unless a sound copy is there already. */
-    async admit(
-      stagedPath: string,
-      sha256: string,
-      extension: string,
-    ): Promise<HeldFile> {
-      const path = mediaPath(sha256, extension);
-      const release = hold([path]);
-      await onFailure(async () => {
-        // A sweep that began before the hold must finish first.
-        await inTurn(() => {});
-        const [, intact] = await attempt(() => isIntact(path, sha256));
-        if (!intact) await files.move(stagedPath, path);
-      }, release);
-      return { path, release };
+    /** Has `fill` write a file aside, then moves it into place unless a sound copy is there already. */
+    async admit<Facts extends Identity>(
+      fill: (stagedPath: string) => Promise<Facts>,
+    ): Promise<Facts & HeldFile> {
+      const stagedPath = newStagingPath();
+      async function fillAndMove() {
+        const facts = await fill(stagedPath);
+        const path = mediaPath(facts.sha256, facts.extension);
+        const release = hold([path]);
+        await onFailure(
+          () => admitting(moveIn, stagedPath, path, facts.sha256),
+          release,
+        );
+        return { ...facts, path, release };
+      }
+      return onFailure(fillAndMove, () => files.remove(stagedPath));
     },
 
     /** Removes what a crash left behind. Only safe once the database has opened. */

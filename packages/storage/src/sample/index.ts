@@ -81,7 +81,7 @@ function cuesAndPins(newId: () => string): Edit[] {
   );
 }
 
-/** Built with the same calls as any operator's set. Returns its id. */
+/** Built with the calls that build an operator's own set. Returns its id. */
 export async function addSampleShow(
   storage: Storage,
   task: Task,

@@ -3,6 +3,7 @@ import {
   clipText,
   copyShow,
   type Edit,
+  emptyShow,
   LIMITS,
   mediaPaths,
   pointerAt,
@@ -18,10 +19,12 @@ import { writeShow } from './write-show';
 
 const COPY_SUFFIX = ' copy';
 
+export const lockedMessage = ({ set }: Show) =>
+  `"${set.name}" is locked. Unlock it to make changes.`;
+
 /** The one guard of the show lock. */
-export function refuseIfLocked({ set }: Show) {
-  if (!set.locked) return;
-  throw new Refusal(`"${set.name}" is locked. Unlock it to make changes.`);
+export function refuseIfLocked(show: Show) {
+  if (show.set.locked) throw new Refusal(lockedMessage(show));
 }
 
 interface Parts {
@@ -93,26 +96,14 @@ export function createShows({ db, media, inTurn, newId }: Parts) {
     list: () => inTurn(() => readSummaries(db)),
     read: (setId: string) => inTurn(() => current(setId)),
 
-    /** Hears of every committed state, in order. */
+    /** Hears of every committed state, in order, until the returned function is called. */
     onCommit(listener: (show: Show) => void) {
       listeners.add(listener);
+      return () => listeners.delete(listener);
     },
 
     create: (name: string) =>
-      inTurn(() =>
-        commit(null, {
-          set: {
-            ...newSet(name),
-            locked: false,
-            scriptId: null,
-            livePointer: 0,
-          },
-          cues: [],
-          assets: {},
-          script: null,
-          markers: [],
-        }),
-      ),
+      inTurn(() => commit(null, emptyShow(newSet(name)))),
 
     duplicate: (setId: string) =>
       inTurn(async () => {

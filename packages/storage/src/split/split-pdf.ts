@@ -6,6 +6,7 @@ import {
   stopIfCancelled,
   type Task,
 } from '@stagecue/models';
+import { inSmallGroups, together } from '../overlap';
 import { openPdf } from './open-pdf';
 import { listPages } from './pages';
 import { createPiecePlanner, type PiecePlan } from './plan-piece';
@@ -33,7 +34,7 @@ const PLANNED_AT = 0.5;
 async function forEachPaced<Item>(
   items: readonly Item[],
   task: Task,
-  work: (item: Item, index: number) => Promise<void> | void,
+  work: (item: Item) => Promise<void> | void,
 ) {
   let sliceStartMs = 0;
   for (const [index, item] of items.entries()) {
@@ -43,13 +44,13 @@ async function forEachPaced<Item>(
       sliceStartMs = Date.now();
     }
     stopIfCancelled(task);
-    await work(item, index);
+    await work(item);
   }
   stopIfCancelled(task);
 }
 
 /**
- * Hands `write` the one-page PDFs `1.pdf`, `2.pdf` and so on, one at a time.
+ * Hands `write` the one-page PDFs `1.pdf`, `2.pdf` and so on, a few at a time.
  * Any Refusal comes before the first of them.
  */
 export async function splitPdf(
@@ -75,8 +76,15 @@ export async function splitPdf(
     plans.push(plan);
   });
 
-  await forEachPaced(plans, stepOf(task, PLANNED_AT, 1), (plan, index) =>
-    write(`${index + 1}.pdf`, pieceBytes(plan)),
+  const groups = inSmallGroups(
+    [...plans.entries()],
+    ([, plan]) => plan.sizeBytes,
+  );
+  await forEachPaced(groups, stepOf(task, PLANNED_AT, 1), (group) =>
+    together(group, ([index, plan]) => {
+      stopIfCancelled(task);
+      return write(`${index + 1}.pdf`, pieceBytes(plan));
+    }),
   );
   task.onProgress?.(1);
   return pages.map((page) => page.shape);

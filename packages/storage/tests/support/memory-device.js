@@ -34,7 +34,14 @@ export function memoryDevice(disk = {}) {
   const databases = new Map(disk.databases);
   const connections = new Map();
   const written = new Set();
-  const state = { calls: [], unsafePaths: [], freeBytes: 2 ** 40, fault: null };
+  const state = {
+    calls: [],
+    unsafePaths: [],
+    freeBytes: 2 ** 40,
+    fault: null,
+    /** By path, for a file that reads as if zeros followed it. */
+    statedSizes: new Map(),
+  };
 
   function step(name, grows = false) {
     const index = state.calls.push(name) - 1;
@@ -65,9 +72,15 @@ export function memoryDevice(disk = {}) {
       step('open');
       const bytes = stored.get(path);
       if (!bytes) return null;
-      const read = async (offset, length) =>
-        bytes.slice(offset, offset + length);
-      return { size: bytes.length, read };
+      const size = state.statedSizes.get(path) ?? bytes.length;
+      async function read(offset, length) {
+        const part = new Uint8Array(
+          Math.max(0, Math.min(length, size - offset)),
+        );
+        part.set(bytes.subarray(offset, offset + length));
+        return part;
+      }
+      return { size, read };
     },
     async list(folder) {
       step('list');

@@ -48,6 +48,14 @@ export const pin = (id, cueId, page, more = {}) =>
     ...more,
   });
 
+/** `files` maps each name to its bytes. */
+export const importInto = (app, setId, files, task) =>
+  app.importCues(
+    setId,
+    Object.entries(files).map((file) => app.pickBytes(...file)),
+    task,
+  );
+
 export async function attach(app, setId, bytes, shifts) {
   const picked = app.pickBytes('台本.pdf', bytes);
   const { file, release } = await app.importScript(picked);
