@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedProps,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { GrowingStroke } from './motion/growing-stroke';
+import type { Progress } from './motion/stroke';
 import { usePalette } from './theme-provider';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-const RING_STROKE_PX = 4;
+const STROKE_PX = 4;
+/** The line is drawn at this length and stretched to fit. */
+const LINE_LENGTH = 100;
 
 /** For work that reports how far it has come. */
 export function ProgressBar({
@@ -33,55 +31,55 @@ export function ProgressBar({
   );
 }
 
-interface MovingProps {
-  /** 0 to 1. It animates without a render. */
-  progress: SharedValue<number>;
-}
-
-export function ProgressLine({ progress }: MovingProps) {
+/** A stroke and not a scaled box, since a changed transform has a browser sort all its layers again. */
+export function ProgressLine({ progress }: { progress: Progress }) {
   const { live } = usePalette();
-  const filled = useAnimatedStyle(() => ({
-    transform: [{ scaleX: progress.get() }],
-  }));
   return (
-    <View className="bg-line h-1 overflow-hidden rounded-full">
-      <Animated.View
-        style={[
-          { height: 4, backgroundColor: live, transformOrigin: 'left' },
-          filled,
-        ]}
-      />
+    <View aria-hidden className="bg-line h-1 overflow-hidden rounded-full">
+      <Svg
+        width="100%"
+        height={STROKE_PX}
+        viewBox={`0 0 ${LINE_LENGTH} ${STROKE_PX}`}
+        preserveAspectRatio="none"
+      >
+        <GrowingStroke
+          progress={progress}
+          d={`M0 ${STROKE_PX / 2}h${LINE_LENGTH}`}
+          length={LINE_LENGTH}
+          color={live}
+          width={STROKE_PX}
+        />
+      </Svg>
     </View>
   );
 }
 
-interface ProgressRingProps extends MovingProps {
+interface ProgressRingProps {
+  progress: Progress;
   size: number;
   color: string;
 }
 
 export function ProgressRing({ progress, size, color }: ProgressRingProps) {
-  const radius = (size - RING_STROKE_PX) / 2;
-  const length = 2 * Math.PI * radius;
-  const drawn = useAnimatedProps(() => ({
-    strokeDashoffset: length * (1 - progress.get()),
-  }));
-  const circle = {
-    cx: size / 2,
-    cy: size / 2,
-    r: radius,
-    fill: 'none',
-    stroke: color,
-    strokeWidth: RING_STROKE_PX,
-  };
+  const radius = (size - STROKE_PX) / 2;
+  const halfTurn = (downPx: number) => `a${radius} ${radius} 0 0 1 0 ${downPx}`;
+  const fromTop = `M${size / 2} ${STROKE_PX / 2}${halfTurn(2 * radius)}${halfTurn(-2 * radius)}`;
   return (
-    <View aria-hidden className="pointer-events-none absolute -rotate-90">
+    <View aria-hidden className="pointer-events-none absolute">
       <Svg width={size} height={size}>
-        <Circle {...circle} strokeOpacity={0.25} />
-        <AnimatedCircle
-          {...circle}
-          strokeDasharray={[length, length]}
-          animatedProps={drawn}
+        <Path
+          d={fromTop}
+          fill="none"
+          stroke={color}
+          strokeWidth={STROKE_PX}
+          strokeOpacity={0.25}
+        />
+        <GrowingStroke
+          progress={progress}
+          d={fromTop}
+          length={2 * Math.PI * radius}
+          color={color}
+          width={STROKE_PX}
         />
       </Svg>
     </View>

@@ -1,41 +1,16 @@
 import type { Voice } from '@stagecue/playback';
 import { ProgressLine, ProgressRing } from '@stagecue/ui';
-import { useEffect } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useCallback } from 'react';
 import { elapsedMs } from '@/stores/voices';
 
-// Every line and ring steps together. Animating each frame kept a browser too busy for Stop all.
-const STEP_MS = 100;
-const steppers = new Set<() => void>();
-let ticker: ReturnType<typeof setInterval> | undefined;
-
-function onEveryStep(step: () => void) {
-  if (steppers.size === 0) {
-    ticker = setInterval(() => {
-      for (const each of steppers) each();
-    }, STEP_MS);
-  }
-  steppers.add(step);
-  step();
-  return () => {
-    steppers.delete(step);
-    if (steppers.size === 0) clearInterval(ticker);
-  };
-}
-
-function useVoiceProgress(voice: Voice) {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    const durationMs = voice.sound.source.durationMs || 1;
-    return onEveryStep(() =>
-      progress.set(Math.min(1, elapsedMs(voice) / durationMs)),
-    );
-  }, [voice, progress]);
-  return progress;
-}
+const useProgress = (voice: Voice) =>
+  useCallback(
+    () => Math.min(1, elapsedMs(voice) / (voice.sound.source.durationMs || 1)),
+    [voice],
+  );
 
 export function VoiceLine({ voice }: { voice: Voice }) {
-  return <ProgressLine progress={useVoiceProgress(voice)} />;
+  return <ProgressLine progress={useProgress(voice)} />;
 }
 
 interface VoiceRingProps {
@@ -45,5 +20,5 @@ interface VoiceRingProps {
 }
 
 export function VoiceRing({ voice, ...ring }: VoiceRingProps) {
-  return <ProgressRing progress={useVoiceProgress(voice)} {...ring} />;
+  return <ProgressRing progress={useProgress(voice)} {...ring} />;
 }

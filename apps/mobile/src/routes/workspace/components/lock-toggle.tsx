@@ -8,12 +8,6 @@ import {
   usePalette,
 } from '@stagecue/ui';
 import { useEffect, useRef, useState } from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { ask } from '@/components/sheets/ask';
 import { tick } from '@/device/haptics';
 import { endPlacing } from '@/stores/script';
@@ -24,6 +18,9 @@ const UNLOCK_HOLD_MS = 1500;
 const RING_PX = 44;
 // How far a finger may wander outside the button and still be holding it.
 const REACH_PX = 48;
+
+const heldSince = (startedAt: number) => () =>
+  Math.min(1, (Date.now() - startedAt) / UNLOCK_HOLD_MS);
 
 function lock() {
   endPlacing();
@@ -50,18 +47,17 @@ async function askToUnlock() {
 
 function HoldToUnlock() {
   const { caution } = usePalette();
-  const progress = useSharedValue(0);
   const hold = useRef<{
     start: Touch;
     timer: ReturnType<typeof setTimeout>;
   } | null>(null);
-  const [holding, setHolding] = useState(false);
+  const [heldAt, setHeldAt] = useState<number>();
   useEffect(() => () => clearTimeout(hold.current?.timer), []);
 
   function letGo() {
     clearTimeout(hold.current?.timer);
     hold.current = null;
-    setHolding(false);
+    setHeldAt(undefined);
   }
 
   function follow(touch: Touch) {
@@ -71,15 +67,7 @@ function HoldToUnlock() {
         unlock();
       }, UNLOCK_HOLD_MS);
       hold.current = { start: touch, timer };
-      progress.set(0);
-      progress.set(
-        withTiming(1, {
-          duration: UNLOCK_HOLD_MS,
-          easing: Easing.linear,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
-      return setHolding(true);
+      return setHeldAt(Date.now());
     }
     const start = hold.current?.start;
     if (touch.id !== start?.id) return;
@@ -105,8 +93,12 @@ function HoldToUnlock() {
       {...activation(askToUnlock)}
     >
       <Icon name="lock" tone="caution" />
-      {holding && (
-        <ProgressRing progress={progress} size={RING_PX} color={caution} />
+      {heldAt !== undefined && (
+        <ProgressRing
+          progress={heldSince(heldAt)}
+          size={RING_PX}
+          color={caution}
+        />
       )}
     </TouchSurface>
   );

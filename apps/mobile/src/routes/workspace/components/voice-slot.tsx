@@ -1,13 +1,18 @@
 import { cueLabel, formatClock } from '@stagecue/models';
 import type { Voice } from '@stagecue/playback';
-import { SWATCHES, Trigger, type TriggerProps, Words } from '@stagecue/ui';
+import {
+  onEveryStep,
+  SWATCHES,
+  Trigger,
+  type TriggerProps,
+  Words,
+} from '@stagecue/ui';
 import clsx from 'clsx';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { VoiceLine } from '@/components/voice-progress';
 import { elapsedMs, stopCue } from '@/stores/voices';
 
-const CLOCK_TICK_MS = 250;
 const STATE_WORDS: Partial<Record<Voice['state'], string>> = {
   fadingIn: 'fading in',
   fadingOut: 'fading out',
@@ -23,15 +28,7 @@ function readClock(voice: Voice) {
 }
 
 function VoiceClock({ voice }: { voice: Voice }) {
-  const [reading, setReading] = useState(() => readClock(voice));
-  useEffect(() => {
-    setReading(readClock(voice));
-    const timer = setInterval(
-      () => setReading(readClock(voice)),
-      CLOCK_TICK_MS,
-    );
-    return () => clearInterval(timer);
-  }, [voice]);
+  const reading = useSyncExternalStore(onEveryStep, () => readClock(voice));
   return (
     <Words tight size="2xs" tone="live">
       {reading}
@@ -85,9 +82,11 @@ export function VoiceSlot({ voice, ...trigger }: VoiceSlotProps) {
         >
           <View className="bg-night size-4" />
           <Words
-            tight
             face="bold"
             size={cue.number.length > 4 ? '2xs' : 'xs'}
+            maxFontSizeMultiplier={1}
+            numberOfLines={2}
+            className="text-center"
             tone="night"
           >
             {cue.number}
