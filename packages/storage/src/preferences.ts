@@ -1,3 +1,5 @@
+import { attemptSync } from '@stagecue/models';
+import { writeWhole } from './database/connect';
 import type { Database } from './database/tables';
 
 export interface Preferences {
@@ -25,18 +27,24 @@ export const FIRST_VIEW: SetView = {
   placing: false,
 };
 
+/** A spoiled preference is forgotten, because it must never stand between the operator and a set. */
+const parsed = (json: string) => attemptSync(() => JSON.parse(json))[1];
+
 export const createPreferences = (db: Database) => ({
   async read(): Promise<Preferences> {
     const rows = await db.selectFrom('preferences').selectAll().execute();
-    const saved = rows.map(({ key, value }) => [key, JSON.parse(value)]);
+    const saved = rows
+      .map(({ key, value }) => [key, parsed(value)])
+      .filter(([, value]) => value !== null);
     return { ...FIRST_PREFERENCES, ...Object.fromEntries(saved) };
   },
 
   async save<Key extends keyof Preferences>(key: Key, value: Preferences[Key]) {
-    await db
-      .replaceInto('preferences')
-      .values({ key, value: JSON.stringify(value) })
-      .execute();
+    await writeWhole(db, (db) =>
+      db
+        .replaceInto('preferences')
+        .values({ key, value: JSON.stringify(value) }),
+    );
   },
 
   async readView(setId: string): Promise<SetView> {
@@ -45,14 +53,15 @@ export const createPreferences = (db: Database) => ({
       .select('view')
       .where('id', '=', setId)
       .executeTakeFirst();
-    return { ...FIRST_VIEW, ...JSON.parse(set?.view ?? '{}') };
+    return { ...FIRST_VIEW, ...parsed(set?.view ?? '{}') };
   },
 
   async saveView(setId: string, view: SetView) {
-    await db
-      .updateTable('sets')
-      .set({ view: JSON.stringify(view) })
-      .where('id', '=', setId)
-      .execute();
+    await writeWhole(db, (db) =>
+      db
+        .updateTable('sets')
+        .set({ view: JSON.stringify(view) })
+        .where('id', '=', setId),
+    );
   },
 });

@@ -1,6 +1,12 @@
 import { attempt } from '@stagecue/models';
 import { expect, test } from 'vitest';
-import { DamagedDatabase, openStorage, setDatabaseAside } from '../src';
+import {
+  DamagedDatabase,
+  FIRST_PREFERENCES,
+  FIRST_VIEW,
+  openStorage,
+  setDatabaseAside,
+} from '../src';
 import { memoryDevice, sha256Of, withSql } from './support/memory-device.js';
 import {
   addPlay,
@@ -108,3 +114,62 @@ test.each(['fail', 'kill', 'full'])(
     }
   },
 );
+
+test('one spoiled byte in a stored path never costs the file', async () => {
+  const media = [...files.keys()].filter((path) => path.startsWith('media/'));
+  const text = Buffer.from(sound).toString('latin1');
+  const places = [...text.matchAll(/media\/[0-9a-f]{64}/g)];
+  expect(places.length).toBeGreaterThan(media.length);
+  for (const { index } of places) {
+    const device = memoryDevice(
+      diskWith(sound.slice().fill(0x7a, index + 60, index + 61)),
+    );
+    await attempt(() => openStorage(device));
+    expect([...device.powerOff().files.keys()]).toEqual(
+      expect.arrayContaining(media),
+    );
+  }
+});
+
+test('spoiled preferences do not keep the sets from opening', async () => {
+  const app = await start(
+    diskWith(
+      withSql(
+        sound,
+        `update sets set view = '{"tab'; replace into preferences values ('openSetId', '"a')`,
+      ),
+    ),
+  );
+  const [{ id }] = await app.shows.list();
+  expect(await app.preferences.read()).toEqual(FIRST_PREFERENCES);
+  expect(await app.preferences.readView(id)).toEqual(FIRST_VIEW);
+});
+
+test('a stray file beside the marks of damaged databases does not hide the sets', async () => {
+  const stray = ['set-aside/stagecue-1.db.crswap', new Uint8Array(1)];
+  const app = await start({ files: [...files, stray], databases });
+  expect(await allContent(app)).toEqual(content);
+});
+
+test('a failed rollback does not swallow later changes or cost their files', async () => {
+  const device = memoryDevice(diskWith(sound));
+  const { openSql } = device;
+  let failing = [];
+  device.openSql = async (name) => {
+    const { query } = await openSql(name);
+    return {
+      async query(sql, parameters) {
+        if (sql === failing[0]) throw new Error(`No ${failing.shift()}`);
+        return query(sql, parameters);
+      },
+    };
+  };
+  const { shows } = await openStorage(device);
+  const [{ id }] = await shows.list();
+  failing = ['commit', 'rollback'];
+  await expect(shows.rename(id, 'Lost')).rejects.toThrow('No commit');
+  await shows.remove(id);
+  const app = await start(device.powerOff());
+  await expectWhole(app);
+  expect(await app.shows.list()).toEqual([]);
+});

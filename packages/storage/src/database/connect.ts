@@ -15,17 +15,30 @@ import type { Database } from './tables';
 function queuedDriver(sql: SqlConnection): Driver {
   const turn = pLimit(1);
   let endTurn = () => {};
+  let mustRollBack = false;
+
+  /** Tried again before each later statement, which would otherwise join a transaction that never commits. */
+  async function rollBack() {
+    mustRollBack = true;
+    // After a full disk SQLite may have rolled back already. Either way there is now a transaction to end.
+    await attempt(() => sql.query('begin', []));
+    await sql.query('rollback', []);
+    mustRollBack = false;
+  }
+
+  async function run(statement: string, parameters: readonly unknown[] = []) {
+    if (mustRollBack) await rollBack();
+    return sql.query(statement, parameters);
+  }
+
   const connection: DatabaseConnection = {
     executeQuery: async <Row>(query: {
       sql: string;
       parameters: readonly unknown[];
-    }) => ({ rows: (await sql.query(query.sql, query.parameters)) as Row[] }),
+    }) => ({ rows: (await run(query.sql, query.parameters)) as Row[] }),
     streamQuery() {
       throw new Error('Rows are not streamed');
     },
-  };
-  const run = async (statement: string) => {
-    await sql.query(statement, []);
   };
   return {
     init: async () => {},
@@ -41,12 +54,10 @@ function queuedDriver(sql: SqlConnection): Driver {
         );
       }),
     releaseConnection: async () => endTurn(),
-    beginTransaction: () => run('begin immediate'),
-    commitTransaction: () => run('commit'),
-    // After a full disk SQLite has rolled back already; its complaint would hide the cause.
-    rollbackTransaction: async () => {
-      await attempt(() => run('rollback'));
-    },
+    beginTransaction: async () => void (await run('begin immediate')),
+    commitTransaction: async () => void (await run('commit')),
+    // A complaint from here would hide the cause.
+    rollbackTransaction: async () => void (await attempt(rollBack)),
   };
 }
 
@@ -59,3 +70,14 @@ export const connect = (sql: SqlConnection): Database =>
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },
   });
+
+/**
+ * Even one statement needs a transaction. In a browser, a full disk throws straight through
+ * SQLite, which would then commit whatever part of the statement had run.
+ */
+export async function writeWhole(
+  db: Database,
+  statement: (db: Database) => { execute(): Promise<unknown> },
+) {
+  await db.transaction().execute((db) => statement(db).execute());
+}

@@ -18,7 +18,11 @@ export class DamagedDatabase extends Refusal {
 
 // A damaged database is never renamed or emptied: the next one takes a new name.
 async function databaseName(files: FileStore) {
-  return `stagecue-${(await files.list(FOLDERS.setAside)).length + 1}.db`;
+  const setAside = new Set(await files.list(FOLDERS.setAside));
+  for (let number = 1; ; number += 1) {
+    const name = `stagecue-${number}.db`;
+    if (!setAside.has(name)) return name;
+  }
 }
 
 export async function setDatabaseAside(files: FileStore) {
@@ -38,7 +42,8 @@ async function soundVersion(db: Database): Promise<number> {
       'Your sets were saved by a newer version of Stage Sound Cue. They are untouched; update the app to open them.',
     );
   }
-  const verdict = await firstValue(db, 'pragma quick_check(1)');
+  // The quick check would pass a spoiled index, and files are cleared on an index's word.
+  const verdict = await firstValue(db, 'pragma integrity_check(1)');
   if (verdict !== 'ok') throw new DamagedDatabase('it fails its self-check');
   const tables = await firstValue(db, 'select count(*) from sqlite_schema');
   if (version < 0 || (version === 0) !== (tables === 0)) {

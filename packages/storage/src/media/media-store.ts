@@ -147,6 +147,9 @@ export function createMediaStore(
     /** Removes what a crash left behind. Only safe once the database has opened. */
     async clearLeftovers() {
       const inUse = await referenced();
+      // No index repeats a script's path, so damage to it passes the self-check. Its hash still tells.
+      const scripts = await db.selectFrom('scripts').select('sha256').execute();
+      for (const { sha256 } of scripts) inUse.add(mediaPath(sha256, 'pdf'));
       for (const folder of [FOLDERS.media, FOLDERS.pages]) {
         for (const name of await files.list(folder)) {
           if (inUse.has(`${FOLDERS.media}/${name}`)) continue;

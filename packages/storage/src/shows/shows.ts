@@ -12,6 +12,7 @@ import {
   setNameSchema,
 } from '@stagecue/models';
 import type { LimitFunction } from 'p-limit';
+import { writeWhole } from '../database/connect';
 import type { Database } from '../database/tables';
 import type { MediaStore } from '../media/media-store';
 import { readShow, readSummaries } from './read-show';
@@ -158,7 +159,9 @@ export function createShows({ db, media, inTurn, newId }: Parts) {
         const show = await current(setId);
         refuseIfLocked(show);
         latest = null;
-        await db.deleteFrom('sets').where('id', '=', setId).execute();
+        await writeWhole(db, (db) =>
+          db.deleteFrom('sets').where('id', '=', setId),
+        );
         return show;
       });
       await media.sweep(mediaPaths(removed));

@@ -10,7 +10,7 @@ const { Database } = await initSqlJs();
 const SAFE_PATH =
   /^(media|pages|staging|exports|recovery|set-aside)(\/[\w-][\w.-]*)*$/;
 const SQL_THAT_READS =
-  /^(select|pragma (user_version$|quick_check|foreign_keys))/;
+  /^(select|pragma (user_version$|integrity_check|foreign_keys))/;
 const SQL_THAT_GROWS = /^(insert|update|replace|create|commit)/;
 
 export const sha256Of = (bytes) =>
