@@ -1,12 +1,19 @@
 import { attempt } from '@stagecue/models';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const TAG = 'show';
 
+const deactivate = () => attempt(() => deactivateKeepAwake(TAG));
+
+function activate() {
+  // Android skips a new window while the tag of a closed one is still counted.
+  if (Platform.OS === 'android') deactivate();
+  attempt(() => activateKeepAwakeAsync(TAG));
+}
+
 /** Returns the way to let the screen sleep again. */
 export function keepAwake() {
-  const activate = () => attempt(() => activateKeepAwakeAsync(TAG));
   activate();
   // A browser drops the lock whenever the page is hidden.
   const watch = AppState.addEventListener('change', (state) => {
@@ -14,6 +21,6 @@ export function keepAwake() {
   });
   return () => {
     watch.remove();
-    attempt(() => deactivateKeepAwake(TAG));
+    deactivate();
   };
 }
