@@ -10,6 +10,7 @@ jest.mock('@stagecue/sounds/assets', () => ({ LIBRARY_ASSETS: { rain: 7 } }));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: (id) => ({ uri: `asset-${id}`, localUri: null }) },
 }));
+jest.mock('@/device/files', () => ({ files: { open: async () => null } }));
 jest.mock('expo-file-system', () => ({
   Paths: { document: 'file:///documents', cache: 'file:///cache' },
   File: class {
@@ -26,7 +27,10 @@ const FILES = {
   corrupt: { error: 'Cannot Open' },
   stuck: { loadMs: Infinity },
   raw: { unseekable: true },
+  guessed: { durationMs: 1000, estimatedMs: 3000 },
 };
+/** iOS takes two polls to be sure of an interruption. */
+const NOTICED_MS = 250;
 const isAndroid = Platform.OS === 'android';
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const nameOf = (uri) => uri.split('/').pop();
@@ -162,7 +166,7 @@ describe('a show on the phone', () => {
       await fire('raw');
       await wait(3000);
       phone.interrupt({ quietly });
-      await wait(150);
+      await wait(NOTICED_MS);
       expect(strip()).toEqual(['music paused', 'raw paused']);
       await expectSilenceDuring(phone.endInterruption);
       engine.resume();
@@ -184,10 +188,28 @@ describe('a show on the phone', () => {
     await expectSilenceDuring(phone.endInterruption);
   });
 
+  test('a file that ends before its estimated length pauses no other sound', async () => {
+    await fire('music');
+    await fire('guessed');
+    await wait(1500);
+    expect(strip()).toEqual(['music playing']);
+  });
+
+  test('a set opened behind the lock screen is protected from its next cue on', async () => {
+    engine.close();
+    phone.lockScreen();
+    engine.open();
+    await wait(20);
+    phone.unlockScreen();
+    await fire('music');
+    const holders = phone.players().filter((p) => p.onLockScreen && p.playing);
+    expect(holders).toHaveLength(isAndroid ? 1 : 0);
+  });
+
   test('a cue fired after a call plays alone', async () => {
     await fire('music');
     phone.interrupt();
-    await wait(150);
+    await wait(NOTICED_MS);
     phone.endInterruption();
     await fire('bell');
     await wait(500);
@@ -206,7 +228,7 @@ describe('a show on the phone', () => {
   test('in a call iOS refuses to play and says so, while Android plays', async () => {
     await fire('music');
     phone.interrupt();
-    await wait(150);
+    await wait(NOTICED_MS);
     engine.resume();
     await fire('bell');
     expect(strip()).toEqual(
@@ -247,7 +269,7 @@ describe('a show on the phone', () => {
     phone.lockScreen();
     await wait(1000);
     phone.interrupt();
-    await wait(150);
+    await wait(NOTICED_MS);
     await expectSilenceDuring(phone.endInterruption);
     expect(state.interrupted).toBe(true);
   });
@@ -258,10 +280,10 @@ describe('a show on the phone', () => {
     await fire('music');
     phone.unplugOutput();
     phone.pressRemote('pause', 'keep-alive');
-    await wait(150);
+    await wait(NOTICED_MS);
     expect(strip()).toEqual(['music paused']);
     engine.resume();
-    await wait(150);
+    await wait(NOTICED_MS);
     expect(heard()).toEqual({ music: 1 });
     engine.stopAll();
     expect(holders()).toHaveLength(isAndroid ? 1 : 0);

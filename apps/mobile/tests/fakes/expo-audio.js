@@ -76,9 +76,10 @@ class Native {
   status() {
     const ready = isIos() ? 'readyToPlay' : this.ended ? 'ended' : 'ready';
     const knowsLength = this.loaded && !this.file.unseekable;
+    const { durationMs, estimatedMs = durationMs } = this.file;
     return {
       currentTime: this.positionMs / 1000,
-      duration: knowsLength ? this.file.durationMs / 1000 : 0,
+      duration: knowsLength ? estimatedMs / 1000 : 0,
       playbackState: this.loaded ? ready : 'idle',
       timeControlStatus: this.playing ? 'playing' : 'paused',
       playing: this.playing,
@@ -120,6 +121,8 @@ class Native {
   /** Android does not pause at the end, so a rewind would start it again. */
   finish() {
     this.change({ ended: true, wantsToPlay: !isIos() }, { quietly: true });
+    // On iOS the time observer can report the stop before the end is announced.
+    if (isIos()) this.emit();
     this.emit({ didJustFinish: true });
   }
 
@@ -186,6 +189,8 @@ export function createAudioPlayer(source, options = {}) {
     },
     setActiveForLockScreen(active) {
       if (active && native().onLockScreen) throw new Error('Service crashed');
+      if (active && state.locked)
+        throw new Error('Not allowed to start service');
       native().onLockScreen = active;
     },
     clearLockScreenControls() {
@@ -216,7 +221,7 @@ export const phone = {
     nativeTimers.clear();
     state = { ...freshState(), mode: state.mode };
   },
-  /** `describe(uri)` may give `durationMs`, `loadMs`, `error` and `unseekable`. */
+  /** `describe(uri)` may give `durationMs`, `estimatedMs`, `loadMs`, `error` and `unseekable`. */
   describeFiles(describe) {
     state.describe = describe;
   },

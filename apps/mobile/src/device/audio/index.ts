@@ -4,6 +4,7 @@ import { libraryUri } from './library-uri';
 import { loadNativePlayer, releaseNativePlayer } from './phone/native-player';
 import { createPhonePlayer } from './phone/player';
 import { session } from './phone/session';
+import { refuseSilentCodec } from './phone/silent-codecs';
 
 export { clock } from './phone/clock';
 
@@ -31,5 +32,6 @@ export const output: AudioOutput = {
 };
 
 export async function probeAudio(path: string): Promise<void> {
+  await refuseSilentCodec(path);
   releaseNativePlayer(await loadNativePlayer(storedUri(path), false));
 }

@@ -32,7 +32,7 @@ export function createKeepAlive(onPaused: () => void) {
   native.volume = 0;
   native.loop = true;
   // Once for each player: registering one again can crash the service.
-  attemptSync(() =>
+  const [refused] = attemptSync(() =>
     native.setActiveForLockScreen(
       true,
       { title: 'Stage Sound Cue', artist: 'A sound set is open' },
@@ -41,7 +41,8 @@ export function createKeepAlive(onPaused: () => void) {
   );
 
   return {
-    isBroken: () => broken,
+    // Android refuses the service to an app that is off screen.
+    isBroken: () => broken || refused !== null,
     run() {
       if (!playing) native.play();
     },

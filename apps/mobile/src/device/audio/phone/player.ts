@@ -16,6 +16,7 @@ const POLL_MS = 100;
 /** A pause this close to either end of the file may be the file's own doing. */
 const EDGE_SEC = 0.1;
 const SEAM_GRACE_MS = 200;
+const FINISH_GRACE_MS = 50;
 
 const isNearEnd = ({ currentTime, duration }: AudioStatus) =>
   duration > 0 && duration - currentTime < EDGE_SEC;
@@ -33,7 +34,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
   let seenPlaying = false;
   let broken = false;
   let heldAtSec = 0;
-  let atSeamSince: number | null = null;
+  let restingSince: number | null = null;
   let cancelPoll: Cancel | undefined;
 
   const mute = () => volume.rampTo(0, 0);
@@ -53,12 +54,16 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
     void attempt(() => native.seekTo(heldAtSec, 0, 0));
   }
 
-  /** iOS can rest for a moment between two passes of a loop. */
-  function isCrossingSeam(status: AudioStatus) {
+  /**
+   * iOS can rest for a moment between two passes of a loop. It also only estimates
+   * the length of some files, so one can stop anywhere just before its finish is told.
+   */
+  function mayBeItsOwnRest(status: AudioStatus) {
     const atEdge = isNearEnd(status) || status.currentTime < EDGE_SEC;
-    if (!isIos || !loop || !atEdge) return false;
-    atSeamSince ??= clock.now();
-    return clock.now() - atSeamSince < SEAM_GRACE_MS;
+    if (!isIos || (loop && !atEdge)) return false;
+    restingSince ??= clock.now();
+    const graceMs = loop ? SEAM_GRACE_MS : FINISH_GRACE_MS;
+    return clock.now() - restingSince < graceMs;
   }
 
   /** Only a headset can run an idle player to its end, where it is of no use. */
@@ -71,7 +76,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
 
   function onUnaskedPause(status: AudioStatus) {
     if (!loop && isNearEnd(status)) finish();
-    else if (!isCrossingSeam(status)) session.interrupt();
+    else if (!mayBeItsOwnRest(status)) session.interrupt();
   }
 
   function onStatus(status: AudioStatus) {
@@ -88,7 +93,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
     if (wasReset) return session.interrupt();
     if (status.playing) {
       seenPlaying = true;
-      atSeamSince = null;
+      restingSince = null;
     }
     const paused = status.isLoaded && status.timeControlStatus === 'paused';
     if (seenPlaying && paused) onUnaskedPause(status);
@@ -98,7 +103,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
   function poll() {
     cancelPoll = clock.after(POLL_MS, poll);
     if (native.paused) onUnaskedPause(native.currentStatus);
-    else atSeamSince = null;
+    else restingSince = null;
   }
 
   const events = native.addListener('playbackStatusUpdate', (status) => {
@@ -118,7 +123,7 @@ export function createPhonePlayer(native: AudioPlayer, loop: boolean): Player {
       listener = newListener;
       running = true;
       seenPlaying = false;
-      atSeamSince = null;
+      restingSince = null;
       if (isIos) cancelPoll = clock.after(POLL_MS, poll);
       session.keepAlive();
     },
