@@ -1,3 +1,4 @@
+import { MB } from '@stagecue/models';
 import type { FileReader, FileStore } from '@stagecue/storage';
 import { type File, FileMode, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
@@ -12,6 +13,8 @@ import {
 // Reads block JavaScript, so a long scan stands back this often to let a tap through.
 const BUSY_LIMIT_MS = 8;
 let restedAt = 0;
+// expo-crypto's digest blocks too, and the check hashes while sound may play.
+const BLOCKING_HASH_BYTES = MB;
 
 async function readPart(file: File, offset: number, length: number) {
   if (Date.now() - restedAt > BUSY_LIMIT_MS) {
@@ -54,8 +57,10 @@ export const files: FileStore = {
       ?.delete();
   },
   sha256: async (path) =>
-    hashFile(await open(path), () =>
-      BlobUtil.fs.hash(plainPath(storedFile(path)), 'sha256'),
+    hashFile(
+      await open(path),
+      () => BlobUtil.fs.hash(plainPath(storedFile(path)), 'sha256'),
+      BLOCKING_HASH_BYTES,
     ),
   freeBytes: async () => Paths.availableDiskSpace,
 };

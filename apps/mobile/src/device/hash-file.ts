@@ -8,9 +8,10 @@ const IN_MEMORY_BYTES = 32 * MB;
 export async function hashFile(
   file: FileReader | null,
   hashByStreaming: (file: FileReader) => Promise<string>,
+  inMemoryBytes = IN_MEMORY_BYTES,
 ): Promise<string> {
   if (!file) throw new Error('The file is gone');
-  if (file.size > IN_MEMORY_BYTES) return hashByStreaming(file);
+  if (file.size > inMemoryBytes) return hashByStreaming(file);
   const bytes = (await file.read(0, file.size)) as Uint8Array<ArrayBuffer>;
   const hash = new Uint8Array(
     await digest(CryptoDigestAlgorithm.SHA256, bytes),

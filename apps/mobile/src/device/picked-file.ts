@@ -3,7 +3,8 @@ import type { PickedFile } from '@stagecue/storage';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { writableFile } from './stored-file';
+import BlobUtil from 'react-native-blob-util';
+import { plainPath, writableFile } from './stored-file';
 
 export function pickedFile({
   name,
@@ -15,10 +16,12 @@ export function pickedFile({
   return {
     name,
     size: size ?? null,
-    copyTo: async (path) =>
-      isOurCopy
-        ? new File(uri).move(writableFile(path))
-        : new File(uri).copy(writableFile(path)),
+    async copyTo(path) {
+      const target = writableFile(path);
+      if (isOurCopy) await new File(uri).move(target);
+      // `File.copy` leaves an empty file when a provider streams through a pipe.
+      else await BlobUtil.fs.cp(uri, plainPath(target));
+    },
     discard() {
       if (isOurCopy) attemptSync(() => new File(uri).delete());
     },

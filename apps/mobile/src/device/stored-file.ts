@@ -16,6 +16,9 @@ export function writableFile(path: string): File {
   return file;
 }
 
+export const encodedPath = ({ uri }: { uri: string }) =>
+  uri.replace(/^file:\/\//, '');
+
 /** blob-util and zip-archive want a decoded path, not a URL. */
-export const plainPath = ({ uri }: { uri: string }) =>
-  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+export const plainPath = (entry: { uri: string }) =>
+  decodeURIComponent(encodedPath(entry));

@@ -1,4 +1,10 @@
-import { attempt, stopIfCancelled, type Task } from '@stagecue/models';
+import {
+  attempt,
+  Refusal,
+  STORAGE_FULL,
+  stopIfCancelled,
+  type Task,
+} from '@stagecue/models';
 import type { Zip } from '@stagecue/storage';
 import {
   cancel,
@@ -16,6 +22,9 @@ import {
   writableFile,
 } from './stored-file';
 
+// All that iOS says of a full disk, which would otherwise pass for a damaged backup.
+const WRITE_FAILED = 'failed to write extracted file';
+
 const nativePath = (path: string) => plainPath(storedFile(path));
 
 // The library's own `signal` rejects while the native side is still writing, so wait for that side.
@@ -28,7 +37,17 @@ async function runNative(task: Task, work: () => Promise<unknown>) {
   task.signal?.removeEventListener('abort', abort);
   progress.remove();
   stopIfCancelled(task);
+  if (error?.message === WRITE_FAILED) throw new Refusal(STORAGE_FULL);
   if (error) throw error;
+}
+
+/** Zipping reports once at the start and once a file, but Android's fraction is always 1. */
+function countingFiles(task: Task, fileCount: number): Task {
+  let done = 0;
+  return {
+    signal: task.signal,
+    onProgress: () => task.onProgress?.(Math.min(1, done++ / fileCount)),
+  };
 }
 
 async function extractEntry(
@@ -59,7 +78,7 @@ export const zip: Zip = {
     // Android would append to an existing archive.
     await files.remove(archivePath);
     const target = plainPath(writableFile(archivePath));
-    await runNative(task, () =>
+    await runNative(countingFiles(task, paths.length), () =>
       zipFiles(paths.map(nativePath), target, NO_COMPRESSION),
     );
   },

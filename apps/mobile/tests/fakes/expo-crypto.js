@@ -4,5 +4,8 @@ export { randomUUID } from 'node:crypto';
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 
-export const digest = async (algorithm, bytes) =>
-  Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer;
+/** On phones this runs on the JavaScript thread, whatever its promise suggests. */
+export const digest = jest.fn(
+  async (algorithm, bytes) =>
+    Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
+);

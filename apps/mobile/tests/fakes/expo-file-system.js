@@ -1,17 +1,29 @@
 // expo-file-system over memory. `copy` and `move` are async, and nothing creates a missing folder.
 const files = new Map();
 const folders = new Set();
+const documents = new Map();
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
 const nameOf = (path) => path.slice(path.lastIndexOf('/') + 1);
 const pathOf = (part) =>
   part.path ??
-  (part.startsWith('file://') ? decodeURIComponent(part.slice(7)) : part);
+  (part.startsWith('file://')
+    ? decodeURIComponent(new URL(part).pathname)
+    : part);
+
+/** A copy takes as many bytes as the source claims, and a pipe claims none. */
+function copiedFrom(path) {
+  if (!documents.has(path)) return disk.read(path);
+  const { bytes, piped } = documents.get(path);
+  return piped ? [] : bytes;
+}
 
 export const disk = {
   reset() {
     files.clear();
     folders.clear();
+    documents.clear();
+    disk.isFull = false;
     disk.makeFolder(Paths.document.path);
     disk.makeFolder(Paths.cache.path);
   },
@@ -25,9 +37,12 @@ export const disk = {
   },
   write(path, bytes) {
     if (!folders.has(parentOf(path))) throw new Error(`No folder for ${path}`);
-    files.set(path, Uint8Array.from(bytes));
+    if (disk.isFull) throw new Error('ENOSPC (No space left on device)');
+    files.set(path, new Uint8Array(bytes));
   },
   remove: (path) => files.delete(path),
+  /** Other apps' files on Android, as `{ bytes, piped }` by content:// address. */
+  documents,
 };
 
 class Entry {
@@ -35,7 +50,7 @@ class Entry {
     this.path = parts.map(pathOf).join('/').replace(/\/+$/, '');
   }
   get uri() {
-    return `file://${encodeURI(this.path)}`;
+    return `file://${this.path.split('/').map(encodeURIComponent).join('/')}`;
   }
   get name() {
     return nameOf(this.path);
@@ -98,12 +113,13 @@ export class File extends Entry {
     };
   }
   delete() {
+    if (documents.delete(this.path)) return;
     if (!disk.remove(this.path)) throw new Error(`No such file: ${this.path}`);
   }
   async copy(target, { overwrite } = {}) {
     await Promise.resolve();
     if (target.exists && !overwrite) throw new Error('The target exists');
-    disk.write(target.path, disk.read(this.path));
+    disk.write(target.path, copiedFrom(this.path));
   }
   async move(target, options) {
     await this.copy(target, options);

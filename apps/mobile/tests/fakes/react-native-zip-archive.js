@@ -1,33 +1,36 @@
-// Keeps the library's rules (plain paths, flat names, Android appends) but not the zip format.
+// Real zip files, under the library's rules: plain paths, flat names, and Android appends. CRCs are not checked.
+import { unzipSync, zipSync } from 'fflate';
 import { Platform } from 'react-native';
 import { disk } from './expo-file-system';
 
 export const NO_COMPRESSION = 0;
 
+const listeners = new Set();
+const isIos = () => Platform.OS === 'ios';
+
+function report(progress) {
+  for (const listener of listeners) listener({ progress });
+}
+
 export const readArchive = (bytes) =>
-  JSON.parse(Buffer.from(bytes).toString()).map(({ path, data }) => ({
-    path,
-    bytes: Buffer.from(data, 'base64'),
-  }));
+  Object.entries(unzipSync(bytes)).map(([path, bytes]) => ({ path, bytes }));
 
-export const writeArchive = (entries) =>
-  Buffer.from(
-    JSON.stringify(
-      entries.map(({ path, bytes }) => ({
-        path,
-        data: Buffer.from(bytes).toString('base64'),
-      })),
-    ),
-  );
+export const writeArchive = (entries, level = NO_COMPRESSION) =>
+  zipSync(Object.fromEntries(entries.map(({ path, bytes }) => [path, bytes])), {
+    level,
+  });
 
-export async function zip(paths, target) {
-  const appends = Platform.OS === 'android' && disk.paths().includes(target);
-  const before = appends ? readArchive(disk.read(target)) : [];
-  const added = paths.map((path) => ({
-    path: path.split('/').pop(),
-    bytes: disk.read(path),
-  }));
-  disk.write(target, writeArchive([...before, ...added]));
+export async function zip(paths, target, level) {
+  const appends = !isIos() && disk.paths().includes(target);
+  const entries = appends ? readArchive(disk.read(target)) : [];
+  report(0);
+  for (const [index, path] of paths.entries()) {
+    entries.push({ path: path.split('/').pop(), bytes: disk.read(path) });
+    // Android's total counts only the files that it has reached.
+    report(isIos() ? (index + 1) / paths.length : 1);
+  }
+  disk.write(target, writeArchive(entries, level));
+  report(1);
   return target;
 }
 
@@ -35,15 +38,27 @@ export const listContents = async (source) =>
   readArchive(disk.read(source)).map(({ path, bytes }) => ({
     path,
     size: bytes.length,
-    isDirectory: false,
+    isDirectory: path.endsWith('/'),
   }));
 
 export async function unzip(source, target, { entries }) {
-  for (const { path, bytes } of readArchive(disk.read(source))) {
-    if (entries.includes(path)) disk.write(`${target}/${path}`, bytes);
+  const wanted = readArchive(disk.read(source)).filter(({ path }) =>
+    entries.includes(path),
+  );
+  if (wanted.length === 0) throw new Error('None of the entries were found');
+  if (isIos() && disk.isFull) throw new Error('failed to write extracted file');
+  for (const { path, bytes } of wanted) {
+    const written = `${target}/${path}`;
+    disk.makeFolder(written.slice(0, written.lastIndexOf('/')));
+    disk.write(written, bytes);
   }
+  report(1);
   return target;
 }
 
-export const subscribe = () => ({ remove() {} });
+export function subscribe(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
 export async function cancel() {}
