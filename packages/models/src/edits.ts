@@ -10,13 +10,16 @@ function keep<T>(items: readonly T[], test: (item: T) => boolean) {
   return items.every(test) ? items : items.filter(test);
 }
 
+export function refuseIfTooManyCues(count: number) {
+  if (count <= LIMITS.cuesInSet) return;
+  throw new Refusal(`A set can hold up to ${LIMITS.cuesInSet} cues.`);
+}
+
 /** Every edit passes through here, so no edit can strand a pin, an asset or the pointer. */
 export function applyEdit(before: Show, edit: Edit): Show {
   const after = edit(before);
   if (after === before) return before;
-  if (after.cues.length > LIMITS.cuesInSet) {
-    throw new Refusal(`A set can hold up to ${LIMITS.cuesInSet} cues.`);
-  }
+  refuseIfTooManyCues(after.cues.length);
   const cueIds = new Set(after.cues.map((cue) => cue.id));
   const assetIds = new Set(after.cues.map((cue) => cue.audioAssetId));
   const scriptId = after.script?.id ?? null;

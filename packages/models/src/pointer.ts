@@ -1,9 +1,6 @@
-import type { Cue, Show } from './schemas';
+import type { Cue } from './schemas';
 
 /** Null means "End of cues". */
-export const standbyCueId = (show: Show): string | null =>
-  show.cues[show.set.livePointer]?.id ?? null;
-
 export function pointerAt(cues: readonly Cue[], cueId: string | null): number {
   const index = cues.findIndex((cue) => cue.id === cueId);
   return index < 0 ? cues.length : index;

@@ -1,4 +1,4 @@
-export type Result<T> = readonly [Error, null] | readonly [null, T];
+type Result<T> = readonly [Error, null] | readonly [null, T];
 
 /** A failure whose message is written for the operator and shown as it is. */
 export class Refusal extends Error {

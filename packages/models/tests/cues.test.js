@@ -15,9 +15,8 @@ import {
   restoreCues,
   restoreNumbers,
   searchCues,
-  standbyCueId,
 } from '../src';
-import { addCue, edited, showOf } from './support/shows.js';
+import { addCue, edited, showOf, standbyCueId } from './support/shows.js';
 
 const numbered = (numbers) => numbers.map((number) => ({ number }));
 const order = (show) => show.cues.map(({ id }) => id).join('');

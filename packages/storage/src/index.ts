@@ -1,7 +1,7 @@
 export type { OpenBackup } from './backup/restore-backup';
 export { DamagedDatabase, setDatabaseAside } from './database/open-database';
 export * from './device';
-export type { ImportedAudio } from './media/import-audio';
+export { encodingOf } from './inspect-audio';
 export type { ImportReport } from './media/import-cues';
 export type { ImportedScript } from './media/import-script';
 export type { Release } from './media/media-store';

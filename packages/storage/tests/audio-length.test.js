@@ -1,13 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { encodingOf } from '../src/inspect-audio';
 import {
+  adpcmWav,
   adtsFile,
   mp3File,
   mp4File,
   readerOf,
   toneWav,
 } from './support/audio.js';
-import { adpcm, corpus, inspect, PLAYABLE } from './support/audio-samples.js';
+import { corpus, inspect, PLAYABLE } from './support/audio-samples.js';
 
 describe.each(Object.entries(PLAYABLE))('%s', (extension, files) => {
   test.each(files)('%s has the right length', async (_, bytes, durationMs) => {
@@ -18,7 +19,7 @@ describe.each(Object.entries(PLAYABLE))('%s', (extension, files) => {
 
 test.each([
   ['PCM', 'audio/wav', toneWav()],
-  ['IMA ADPCM', 'audio/wav', adpcm],
+  ['IMA ADPCM', 'audio/wav', adpcmWav()],
   ['MP3', 'audio/mpeg', mp3File()],
   ['AAC', 'audio/aac', adtsFile()],
   ['ALAC', 'audio/mp4', mp4File({ codec: 'alac' })],

@@ -11,10 +11,10 @@ import {
   renumberCues,
   restoreCues,
   restyleCues,
-  standbyCueId,
 } from '@stagecue/models';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { standbyCueId } from '../../models/tests/support/shows.js';
 import {
   addCue,
   addPlay,

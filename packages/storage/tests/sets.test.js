@@ -7,9 +7,9 @@ import {
   renumberCues,
   restoreCues,
   restyleCues,
-  standbyCueId,
 } from '@stagecue/models';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { standbyCueId } from '../../models/tests/support/shows.js';
 import { pagePath } from '../src';
 import { addSampleShow } from '../src/sample';
 import {

@@ -36,3 +36,7 @@ export const pin = (cueId, page, y = 0.5, action = 'play') =>
     action,
     inTray: false,
   });
+
+/** Null means "End of cues". */
+export const standbyCueId = ({ cues, set }) =>
+  cues[set.livePointer]?.id ?? null;

@@ -25,7 +25,7 @@ export function place(
   addTo(right, sound, time, gain * Math.sin(angle));
 }
 
-export interface Space {
+interface Space {
   /** How long the echoes take to fall by 60 dB. */
   seconds: number;
   /** The longest delay between two reflections, in seconds. */

@@ -25,7 +25,7 @@ export interface ExportOptions extends Task {
   mayOmit(items: string[]): Promise<boolean>;
 }
 
-export interface ExportedBackup {
+interface ExportedBackup {
   path: string;
   fileName: string;
 }

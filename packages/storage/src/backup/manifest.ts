@@ -55,7 +55,7 @@ const manifestSchema = object({
 });
 
 export type Manifest = InferType<typeof manifestSchema>;
-export type PackedFile = Pick<
+type PackedFile = Pick<
   Manifest['assets'][number],
   'file' | 'fileName' | 'sha256' | 'omitted'
 >;

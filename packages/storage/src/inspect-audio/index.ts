@@ -5,7 +5,7 @@ import type { Encoding } from './measurement';
 import { type AudioExtension, recognise } from './recognise';
 import { Source } from './source';
 
-export interface AudioFacts {
+interface AudioFacts {
   extension: AudioExtension;
   mimeType: string;
   /** A name for people, such as "ALAC" or "IMA ADPCM". */

@@ -4,8 +4,8 @@ import {
   Cancelled,
   describeFailure,
   inNaturalOrder,
-  LIMITS,
   Refusal,
+  refuseIfTooManyCues,
   stepOf,
   type Task,
 } from '@stagecue/models';
@@ -92,9 +92,7 @@ async function importAll(
 ) {
   const show = await batch.parts.shows.read(batch.setId);
   refuseIfLocked(show);
-  if (show.cues.length + files.length > LIMITS.cuesInSet) {
-    throw new Refusal(`A set can hold up to ${LIMITS.cuesInSet} cues.`);
-  }
+  refuseIfTooManyCues(show.cues.length + files.length);
   let done = 0;
   for (const group of inSmallGroups(
     inNaturalOrder(files),

@@ -6,7 +6,7 @@ export interface SampleCue extends Partial<CueSettings> {
 }
 
 /** A line of the script, and the cue that starts or stops beside it. */
-export interface Line {
+interface Line {
   text: string;
   plays?: SampleCue;
   stops?: SampleCue;

@@ -13,13 +13,13 @@ import { createPiecePlanner, type PiecePlan } from './plan-piece';
 import { refusal } from './refusals';
 import { pieceBytes } from './write-piece';
 
-export interface PdfSource {
+interface PdfSource {
   size: number;
   /** Not called for a file that is past the size limit. */
   bytes(): Promise<Uint8Array>;
 }
 
-export type WritePiece = (
+type WritePiece = (
   name: string,
   bytes: Uint8Array<ArrayBuffer>,
 ) => Promise<void> | void;

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { MB } from '@stagecue/models';
 import { inspectAudio } from '../../src/inspect-audio';
 import {
+  adpcmWav,
   adtsFile,
   fragmentedMp4File,
   id3Tag,
@@ -43,17 +44,6 @@ export function rf64() {
   );
 }
 
-export const adpcm = wavFile([
-  wavFormat({
-    tag: 17,
-    sampleRate: 8000,
-    bits: 4,
-    blockBytes: 256,
-    samplesPerBlock: 505,
-  }),
-  wavChunk('data', Buffer.alloc(256 * 16)),
-]);
-
 export const PLAYABLE = {
   wav: [
     ['plain', toneWav({ seconds: 1.5 }), 1500],
@@ -80,7 +70,7 @@ export const PLAYABLE = {
     ['with its format last', wavFile([sound(), wavFormat()]), 1000],
     ['with half a last sample', toneWav().subarray(0, -1), 1000],
     ['in RF64', rf64(), 1000],
-    ['in ADPCM', adpcm, 1010],
+    ['in ADPCM', adpcmWav(), 1010],
   ],
   mp3: [
     [
@@ -133,7 +123,7 @@ export const PLAYABLE = {
 
 export const CUT = 'It is cut short.';
 export const SOUNDLESS = 'It holds no sound.';
-export const other = (kind) => `It is ${kind}; use MP3, M4A, WAV or AAC.`;
+const other = (kind) => `It is ${kind}; use MP3, M4A, WAV or AAC.`;
 export const UNKNOWN = other('damaged or in an unknown format');
 
 export const NOT_AUDIO = [

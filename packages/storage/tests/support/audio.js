@@ -195,3 +195,15 @@ export function fragmentedMp4File() {
     fragment(be32(0, 1), be32(0x101, 10, 0, ...Array(10).fill(3072))),
   );
 }
+
+export const adpcmWav = () =>
+  wavFile([
+    wavFormat({
+      tag: 17,
+      sampleRate: 8000,
+      bits: 4,
+      blockBytes: 256,
+      samplesPerBlock: 505,
+    }),
+    wavChunk('data', Buffer.alloc(256 * 16)),
+  ]);

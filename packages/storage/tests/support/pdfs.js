@@ -65,7 +65,7 @@ export const TARGETS = [
   { x: 0.5, y: 0.5, rgb: [0, 160, 0] },
   { x: 0.85, y: 0.7, rgb: [0, 0, 255] },
 ];
-export const TARGET_RADIUS_PT = 6;
+const TARGET_RADIUS_PT = 6;
 
 const WHOLE = [0, 0, 600, 800];
 const CROPPED = [100, 150, 500, 650];
