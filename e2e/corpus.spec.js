@@ -165,11 +165,12 @@ test('a codec that the browser lacks is refused by name, and nothing is saved', 
 });
 
 /** How many of the shown page's pixels differ from its first. */
-const inkOn = (canvas) =>
-  canvas.evaluate((picture) => {
-    const { width, height } = picture;
+const inkOn = (shown) =>
+  shown.evaluate((picture) => {
+    const { offsetWidth: width, offsetHeight: height } = picture;
     const copy = new OffscreenCanvas(width, height).getContext('2d');
-    copy.drawImage(picture, 0, 0);
+    for (const band of picture.children)
+      copy.drawImage(band, 0, band.offsetTop);
     const pixels = new Uint32Array(
       copy.getImageData(0, 0, width, height).data.buffer,
     );

@@ -13,6 +13,9 @@ const NEIGHBOUR_DELAY_MS = 150;
 /** The phones' viewers are part of the app, so there is nothing to start. */
 export function warmUpPainter(): void {}
 
+/** How a neighbour hides. */
+export const UNSEEN = { opacity: 0, scale: 1 };
+
 const keyOf = ({ width, height }: PageShape) => `${width}x${height}`;
 
 function Sheets({

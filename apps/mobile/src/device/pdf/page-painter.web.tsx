@@ -1,34 +1,24 @@
 import { memo, useLayoutEffect, useRef } from 'react';
 import { openLanes, orderPainting } from './paint-queue';
 import { PAPER_COLOR, type PagePainterProps, sharpSize } from './painting';
+import {
+  discardPicture,
+  fitPicture,
+  newPicture,
+  type Picture,
+  revealPicture,
+} from './picture';
 import { keepPicture, takePicture } from './recent-pictures';
 import { useLatest } from './use-latest';
 
-/**
- * Without a GPU the browser copies each new picture on the main thread, where
- * Stop all waits for it, so the deepest zoom gives up some sharpness.
- */
+/** Three pages are held at once, so the deepest zoom gives up some sharpness. */
 const MOST_PIXELS = 8_000_000;
 
 /** Starts the workers, so that the first page doesn't wait for pdf.js to load. */
 export const warmUpPainter: () => void = openLanes;
 
-function newCanvas() {
-  const canvas = document.createElement('canvas');
-  canvas.style.cssText = 'position:absolute;left:0;top:0;transform-origin:0 0';
-  return canvas;
-}
-
-function show(canvas: HTMLCanvasElement, bitmap: ImageBitmap) {
-  canvas.width = bitmap.width;
-  canvas.height = bitmap.height;
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
-}
-
-/** A CSS size would snap to whole pixels, an error that zoom multiplies under the pins. */
-function fit(canvas: HTMLCanvasElement, width: number, height: number) {
-  canvas.style.transform = `scale(${width / canvas.width}, ${height / canvas.height})`;
-}
+/** How a neighbour hides. At no opacity the browser would put off its copying until the turn. */
+export const UNSEEN = { opacity: 1, scale: 0.0001 };
 
 export const PagePainter = memo(function PagePainter({
   path,
@@ -40,45 +30,66 @@ export const PagePainter = memo(function PagePainter({
   onError,
 }: PagePainterProps) {
   const frame = useRef<HTMLDivElement>(null);
-  const picture = useRef<HTMLCanvasElement>(null);
+  /** The newest is last, and the others show beneath it until it is whole. */
+  const pictures = useRef<Picture[]>([]);
   const listeners = useLatest({ onDrawn, onError });
 
   useLayoutEffect(() => {
-    picture.current = takePicture(path) ?? null;
-    if (picture.current) frame.current?.append(picture.current);
+    const held = pictures.current;
+    const recent = takePicture(path);
+    if (recent) held.push(recent);
     return () => {
-      if (!picture.current) return;
-      picture.current.remove();
-      keepPicture(path, picture.current);
+      const newest = held.pop();
+      if (newest) keepPicture(path, newest);
+      held.splice(0).forEach(discardPicture);
     };
   }, [path]);
 
   useLayoutEffect(() => {
     const size = sharpSize({ width, height }, zoom, MOST_PIXELS);
     if (!(size.width > 0 && size.height > 0)) return;
+    const held = pictures.current;
+    const isSharp = (picture?: Picture) =>
+      picture?.width === size.width && picture.height === size.height;
+    let stopRevealing: (() => void) | undefined;
 
-    function present(canvas: HTMLCanvasElement) {
-      const isSharp =
-        canvas.width === size.width && canvas.height === size.height;
-      fit(canvas, width, height);
-      canvas.setAttribute('data-drawn', String(isSharp));
-      if (isSharp) listeners.current.onDrawn?.();
-      return isSharp;
+    function presentNewest() {
+      const picture = held.at(-1);
+      if (!picture) return;
+      for (const each of held) {
+        fitPicture(each, { width, height });
+        if (!isSharp(each)) each.element.removeAttribute('data-drawn');
+      }
+      if (!picture.element.isConnected) frame.current?.append(picture.element);
+      stopRevealing?.();
+      stopRevealing = revealPicture({
+        picture,
+        urgent: current,
+        onWhole() {
+          held.splice(0, held.length - 1).forEach(discardPicture);
+          if (!isSharp(picture)) return;
+          picture.element.setAttribute('data-drawn', 'true');
+          listeners.current.onDrawn?.();
+        },
+      });
     }
 
-    if (picture.current && present(picture.current)) return;
-    return orderPainting({
-      request: { path, ...size },
-      urgent: current,
-      onError: (error) => listeners.current.onError(error),
-      onPainted(bitmap) {
-        const canvas = picture.current ?? newCanvas();
-        picture.current = canvas;
-        show(canvas, bitmap);
-        frame.current?.append(canvas);
-        present(canvas);
-      },
-    });
+    presentNewest();
+    const withdraw = isSharp(held.at(-1))
+      ? undefined
+      : orderPainting({
+          request: { path, ...size },
+          urgent: current,
+          onError: (error) => listeners.current.onError(error),
+          onPainted(bands) {
+            held.push(newPicture(bands, size));
+            presentNewest();
+          },
+        });
+    return () => {
+      withdraw?.();
+      stopRevealing?.();
+    };
   }, [path, width, height, zoom, current, listeners]);
 
   return (

@@ -1,4 +1,5 @@
 import {
+  type Band,
   fromFailure,
   type PaintReply,
   type PaintRequest,
@@ -10,7 +11,7 @@ export interface PaintOrder {
   request: PaintRequest;
   /** The page is on screen, not drawn ahead. */
   urgent: boolean;
-  onPainted(bitmap: ImageBitmap): void;
+  onPainted(bands: Band[]): void;
   onError(error: Error): void;
 }
 
@@ -50,8 +51,8 @@ function finish(lane: Lane, reply: PaintReply) {
   const order = endJob(lane);
   queueMicrotask(dispatch);
   if (reply.type === 'failed') order?.onError(fromFailure(reply));
-  else if (order) order.onPainted(reply.bitmap);
-  else reply.bitmap.close();
+  else if (order) order.onPainted(reply.bands);
+  else for (const { bitmap } of reply.bands) bitmap.close();
 }
 
 function retire(lane: Lane) {

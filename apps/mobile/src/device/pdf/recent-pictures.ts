@@ -1,13 +1,14 @@
-// Pages that left the screen, for coming back to the Script tab or turning
-// back. The canvases themselves are kept, since copying one stalls the page.
+// Pages that left the screen, for coming back to the Script tab or turning back.
+import { discardPicture, hidePicture, type Picture } from './picture';
+
 const MOST_PICTURES = 6;
 const MOST_PIXELS = 32_000_000;
 
-const pictures = new Map<string, HTMLCanvasElement>();
+const pictures = new Map<string, Picture>();
 
 function discard(path: string) {
-  const canvas = takePicture(path);
-  canvas?.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+  const picture = takePicture(path);
+  if (picture) discardPicture(picture);
 }
 
 const keptPixels = () =>
@@ -16,16 +17,17 @@ const keptPixels = () =>
     0,
   );
 
-/** The caller owns the canvas until it gives it to `keepPicture`. */
-export function takePicture(path: string): HTMLCanvasElement | undefined {
-  const canvas = pictures.get(path);
+/** The caller owns the picture until it gives it to `keepPicture`. */
+export function takePicture(path: string): Picture | undefined {
+  const picture = pictures.get(path);
   pictures.delete(path);
-  return canvas;
+  return picture;
 }
 
-export function keepPicture(path: string, canvas: HTMLCanvasElement): void {
+export function keepPicture(path: string, picture: Picture): void {
   discard(path);
-  pictures.set(path, canvas);
+  hidePicture(picture);
+  pictures.set(path, picture);
   for (const oldest of pictures.keys()) {
     if (pictures.size <= MOST_PICTURES && keptPixels() <= MOST_PIXELS) return;
     discard(oldest);

@@ -25,7 +25,13 @@ export interface PaintRequest {
   height: number;
 }
 
-export type PaintReply = { type: 'painted'; bitmap: ImageBitmap } | Failure;
+/** Some rows of a drawn page. */
+export interface Band {
+  top: number;
+  bitmap: ImageBitmap;
+}
+
+export type PaintReply = { type: 'painted'; bands: Band[] } | Failure;
 
 export const toFailure = ({ name, message }: Error): Failure => ({
   type: 'failed',

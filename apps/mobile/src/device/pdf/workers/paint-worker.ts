@@ -14,6 +14,7 @@ import {
   PDF_FILES_URL,
   toFailure,
 } from '../worker-messages';
+import { cutBands } from './cut-bands';
 import {
   OffscreenCanvasFactory,
   OffscreenFilterFactory,
@@ -53,7 +54,9 @@ async function draw(
     // Whole pixels change the shape a little; pins need the page to fill them.
     transform: [1, 0, 0, height / viewport.height, 0, 0],
   }).promise;
-  return canvas.transferToImageBitmap();
+  return cutBands(canvas).finally(() => {
+    canvas.width = 0;
+  });
 }
 
 async function paint(request: PaintRequest) {
@@ -63,10 +66,10 @@ async function paint(request: PaintRequest) {
 
 // Replies go to the request's own port, as pdf.js also talks on the worker's.
 self.onmessage = async ({ data, ports }: MessageEvent<PaintRequest>) => {
-  const [error, bitmap] = await attempt(() => paint(data));
+  const [error, bands] = await attempt(() => paint(data));
   const reply: PaintReply = error
     ? toFailure(error)
-    : { type: 'painted', bitmap };
-  ports[0]?.postMessage(reply, bitmap ? [bitmap] : []);
+    : { type: 'painted', bands };
+  ports[0]?.postMessage(reply, bands?.map(({ bitmap }) => bitmap) ?? []);
   ports[0]?.close();
 };

@@ -11,18 +11,26 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import { PagePainter } from '@/device/pdf/page-painter';
+import { PagePainter, UNSEEN } from '@/device/pdf/page-painter';
 import { reportUnpaintedPage, usePages } from '@/stores/script-pages';
 import { useView } from '@/stores/view';
 
+const SEEN = { opacity: 1, scale: 1 };
+
 /** By a transform, because layout snaps to whole pixels and the zoom multiplies that slip under the pins. */
-const centred = (size: Size, window: Size) => ({
+const centred = (
+  size: Size,
+  window: Size,
+  { opacity, scale }: typeof SEEN,
+) => ({
   ...size,
   left: 0,
   top: 0,
+  opacity,
   transform: [
     { translateX: (window.width - size.width) / 2 },
     { translateY: (window.height - size.height) / 2 },
+    { scale },
   ],
 });
 
@@ -64,7 +72,7 @@ export function PageStack({ script, page, frame, zoom, live }: PageStackProps) {
             key={`${path} ${revision}`}
             testID={current ? 'script-page' : undefined}
             className="bg-paper absolute"
-            style={{ ...centred(size, frame.window), opacity: current ? 1 : 0 }}
+            style={centred(size, frame.window, current ? SEEN : UNSEEN)}
           >
             <PagePainter
               path={path}
