@@ -14,6 +14,9 @@
       #root { display: flex; }
       :focus-visible { outline: 2px solid var(--live); outline-offset: -2px; }
       [tabindex="-1"]:focus-visible { outline: none; }
+      :has(> [data-ordered]) { reading-flow: source-order; }
+      /* Focus would scroll a box that only hides its overflow, and shift the script from under its touches. */
+      #root .overflow-hidden { overflow: clip; }
     </style>
   </head>
   <body>

@@ -31,7 +31,7 @@ export function Button({
   return (
     <Press
       className={clsx(
-        'min-w-12 flex-row items-center justify-center gap-2 rounded-xl',
+        'max-w-full min-w-12 flex-row items-center justify-center gap-2 rounded-xl',
         size === 'regular' ? 'min-h-13 px-4 py-1' : 'min-h-12 px-3',
         box,
         className,
@@ -43,6 +43,7 @@ export function Button({
         face="display"
         size="base"
         tone={ink}
+        steady
         tight={size === 'small'}
         className="shrink text-center"
       >

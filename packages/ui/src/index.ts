@@ -8,6 +8,7 @@ export * from './field';
 export * from './icon';
 export * from './input/activation';
 export * from './input/focus';
+export * from './input/reading-order';
 export * from './input/touch';
 export * from './input/touch-surface';
 export * from './input/trigger';

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 import { FieldError, Input } from './field';
-import { Eyebrow } from './text';
+import { Eyebrow, useTextScale } from './text';
 import { usePalette } from './theme-provider';
 
 const SLIDER_STYLE = { height: 48 };
@@ -30,6 +30,7 @@ export function SliderField({
   onChangeText,
 }: SliderFieldProps) {
   const palette = usePalette();
+  const enlarged = useTextScale() > 1;
   return (
     <View className="gap-1">
       <Eyebrow aria-hidden>{`${label} (${unit})`}</Eyebrow>
@@ -58,7 +59,7 @@ export function SliderField({
           onChangeText={onChangeText}
           inputMode={step < 1 ? 'decimal' : 'numeric'}
           selectTextOnFocus
-          className="w-20 px-3"
+          className={enlarged ? 'w-28 px-3' : 'w-20 px-3'}
         />
       </View>
       <FieldError error={error} />

@@ -1,5 +1,11 @@
 import clsx from 'clsx';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  Text,
+  type TextProps,
+  type TextStyle,
+  useWindowDimensions,
+} from 'react-native';
+import { fontSizeFor, useSystemTextScale } from './system-text';
 
 const TONES = {
   ink: 'text-ink',
@@ -13,16 +19,16 @@ const TONES = {
   paper: 'text-paper',
 };
 
-const SIZES = {
-  '2xs': 'text-2xs',
-  xs: 'text-xs',
-  sm: 'text-sm',
-  base: 'text-base',
-  lg: 'text-lg',
-  xl: 'text-xl',
-  '2xl': 'text-2xl',
-  '3xl': 'text-3xl',
-  '4xl': 'text-4xl',
+const SIZES_PX = {
+  '2xs': 11,
+  xs: 12,
+  sm: 14,
+  base: 16,
+  lg: 18,
+  xl: 22,
+  '2xl': 28,
+  '3xl': 36,
+  '4xl': 56,
 };
 
 const FACES = {
@@ -36,18 +42,50 @@ const NO_LIGATURES: TextStyle = {
   fontVariant: ['no-common-ligatures', 'no-contextual'],
 };
 
-export const MAX_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
+export const STEADY_TEXT_SCALE = 1.5;
 const TIGHT_TEXT_SCALE = 1.2;
+// The width, in px of unenlarged text, that a row of fields needs.
+const ROW_MIN_PX = 290;
+// Text that is already large grows less, or one word of a heading would outgrow a phone.
+const GROWN_TEXT_PX = 32;
+
+const maxScaleOf = (px: number) =>
+  Math.max(TIGHT_TEXT_SCALE, GROWN_TEXT_PX / px);
+
+/** How much the system's text size enlarges body text. */
+export const useTextScale = () =>
+  Math.min(MAX_TEXT_SCALE, Math.max(1, useSystemTextScale()));
+
+/** Whether things that sit side by side have to stack, because large text leaves no room. */
+export function useStacked() {
+  const scale = useTextScale();
+  const { width } = useWindowDimensions();
+  return scale > 1 && width / scale < ROW_MIN_PX;
+}
+
+/** The props that size a text or a text box. */
+export function sized(size: keyof typeof SIZES_PX, maxScale?: number | null) {
+  const px = SIZES_PX[size];
+  const maxFontSizeMultiplier = Math.min(
+    maxScale ?? MAX_TEXT_SCALE,
+    maxScaleOf(px),
+  );
+  const fontSize = fontSizeFor(px, maxFontSizeMultiplier);
+  return { maxFontSizeMultiplier, style: { ...NO_LIGATURES, fontSize } };
+}
 
 export type Tone = keyof typeof TONES;
 
 export interface WordsProps extends TextProps {
   tone?: Tone;
-  size?: keyof typeof SIZES;
+  size?: keyof typeof SIZES_PX;
   /** `display` is for our own words only; what the user typed is `plain` or `bold`. */
   face?: keyof typeof FACES;
   /** In a control of fixed size: one line, and it grows little with the system's text size. */
   tight?: boolean;
+  /** Beside a control, or where nothing scrolls: it wraps, and grows by half at most. */
+  steady?: boolean;
 }
 
 export function Words({
@@ -55,6 +93,8 @@ export function Words({
   size = 'sm',
   face = 'plain',
   tight = false,
+  steady = false,
+  maxFontSizeMultiplier = tight ? TIGHT_TEXT_SCALE : undefined,
   className,
   ...props
 }: WordsProps) {
@@ -63,15 +103,11 @@ export function Words({
     face === 'display' && /\d/.test(String(props.children)) ? 'bold' : face;
   return (
     <Text
-      className={clsx(
-        'min-w-0',
-        TONES[tone],
-        SIZES[size],
-        FACES[legible],
-        className,
+      className={clsx('min-w-0', TONES[tone], FACES[legible], className)}
+      {...sized(
+        size,
+        maxFontSizeMultiplier ?? (steady ? STEADY_TEXT_SCALE : undefined),
       )}
-      style={NO_LIGATURES}
-      maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : MAX_TEXT_SCALE}
       numberOfLines={tight ? 1 : undefined}
       {...props}
     />

@@ -27,15 +27,6 @@
   --radius-2xl: 16px;
   --radius-3xl: 24px;
   --text-*: initial;
-  --text-2xs: 11px;
-  --text-xs: 12px;
-  --text-sm: 14px;
-  --text-base: 16px;
-  --text-lg: 18px;
-  --text-xl: 22px;
-  --text-2xl: 28px;
-  --text-3xl: 36px;
-  --text-4xl: 56px;
 
   --font-display: "PixelifyBold";
   --font-code: "JetBrainsMono";

@@ -4,8 +4,12 @@ import {
   Chip,
   Icon,
   type IconName,
+  STEADY_TEXT_SCALE,
   SWATCHES,
   type Tone,
+  useCramped,
+  useStacked,
+  useTextScale,
   Words,
 } from '@stagecue/ui';
 import { useWindowDimensions, View } from 'react-native';
@@ -13,6 +17,7 @@ import { useDurationMs, useIsStandby, useLacksAudio } from '@/stores/show';
 import { useVoice } from '@/stores/voices';
 
 const CHIP_BESIDE_MIN_PX = 480;
+const NAME_LINE_PX = 23;
 
 interface Status {
   word: string;
@@ -66,21 +71,39 @@ export function CueNumber({ cue }: { cue: Pick<Cue, 'number' | 'color'> }) {
   );
 }
 
+/** Large text on a phone gives a row's name a second line, or little of it would show. */
+export function useNameRoom() {
+  const lines = useStacked() ? 2 : 1;
+  const scale = Math.min(useTextScale(), STEADY_TEXT_SCALE);
+  return { lines, extraPx: Math.round((lines * scale - 1) * NAME_LINE_PX) };
+}
+
 /** What a row shows of a cue. */
 export function CueFace({ cue }: { cue: Cue }) {
   const durationMs = useDurationMs(cue);
   const statuses = useCueStatuses(cue);
+  const lacksAudio = useLacksAudio(cue);
+  const { lines } = useNameRoom();
+  // With no room for both, the icon tells the state, except that a fault is always spelled out.
+  const cramped = useCramped();
+  const showsFacts = !(cramped && lacksAudio);
+  const status = cramped && !lacksAudio ? undefined : statuses[0];
   const chipBeside = useWindowDimensions().width >= CHIP_BESIDE_MIN_PX;
   return (
     <>
       <CueNumber cue={cue} />
       <View className="flex-1 gap-1 overflow-hidden">
-        <Words face="bold" size="base" numberOfLines={1}>
+        <Words
+          steady
+          face="bold"
+          size={lines > 1 && cue.number.length > 4 ? 'sm' : 'base'}
+          numberOfLines={lines}
+        >
           {cue.name}
         </Words>
         <View className="flex-row items-center gap-1.5">
-          {!chipBeside && <Chip label={cue.kind} />}
-          {durationMs !== undefined && (
+          {showsFacts && !chipBeside && <Chip label={cue.kind} />}
+          {showsFacts && durationMs !== undefined && (
             <Words tight tone="muted" size="xs" className="shrink-0">
               {formatDuration(durationMs)}
             </Words>
@@ -88,9 +111,9 @@ export function CueFace({ cue }: { cue: Cue }) {
           {statuses.map(({ word, icon, tone }) => (
             <Icon key={word} name={icon} tone={tone} size={16} />
           ))}
-          {statuses[0] && (
-            <Words tight tone={statuses[0].tone} size="xs" className="shrink">
-              {statuses[0].word}
+          {status && (
+            <Words tight tone={status.tone} size="xs" className="shrink">
+              {status.word}
             </Words>
           )}
         </View>

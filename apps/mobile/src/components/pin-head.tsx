@@ -34,7 +34,7 @@ export function PinHead({ cue, action, hollow }: PinHeadProps) {
       {action === 'stop' && <View className="bg-night size-2.5" />}
       <Words
         tight
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         face="bold"
         tone="night"
         size={cue.number.length > 2 ? 'xs' : 'sm'}

@@ -11,7 +11,14 @@ export function StopAllButton() {
       className="bg-stop h-13 flex-row items-center justify-center gap-2 rounded-xl px-3.5"
     >
       <View className="bg-paper size-4" />
-      <Words tight face="display" size="lg" tone="paper" className="uppercase">
+      <Words
+        tight
+        maxFontSizeMultiplier={1}
+        face="display"
+        size="lg"
+        tone="paper"
+        className="uppercase"
+      >
         Stop all
       </Words>
     </Trigger>

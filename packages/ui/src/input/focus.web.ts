@@ -9,13 +9,19 @@ window.addEventListener('focusin', ({ target }) => {
   [focusedBefore, lastFocused] = [lastFocused, target];
 });
 
+// A menu closes as the sheet that it opens arrives, and passes its own opener on.
+let lastOpener: HTMLElement | null = null;
+
 /** Returns the way to hand focus back. */
 export function takeFocus(element: HTMLElement): () => void {
   const hasFocus = element.contains(document.activeElement);
-  const opener = hasFocus ? focusedBefore : lastFocused;
+  const before = hasFocus ? focusedBefore : lastFocused;
+  const opener =
+    before instanceof HTMLElement && before.isConnected ? before : lastOpener;
   if (!hasFocus) element.focus({ preventScroll: true });
   return () => {
-    if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    lastOpener = opener;
+    opener?.focus({ preventScroll: true });
   };
 }
 

@@ -13,7 +13,7 @@ import {
   sourceOf,
 } from '@stagecue/models';
 import { LIBRARY } from '@stagecue/sounds';
-import { Button, Notice, Words } from '@stagecue/ui';
+import { Button, Notice, useStacked, Words } from '@stagecue/ui';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { newId } from '@/device/new-id';
@@ -31,7 +31,7 @@ import { ask } from '../sheets/ask';
 import { Sheet } from '../sheets/sheet';
 import { useOnceAtATime } from '../sheets/use-once-at-a-time';
 import { AudioSourceCard } from './audio-source-card';
-import { NameFields, SettingFields } from './cue-fields';
+import { NameFields, nameFaults, SettingFields } from './cue-fields';
 import { LibrarySheet } from './library-sheet';
 import { useCueAudio } from './use-cue-audio';
 import { useCueForm } from './use-cue-form';
@@ -54,6 +54,8 @@ function CueEditor({ draft, isNew, afterId, onSaved, close }: CueEditorProps) {
   );
   const [failure, setFailure] = useState<string>();
   const previewing = useVoice(PREVIEW_ID) !== undefined;
+  const previewIcon = previewing ? 'stop' : 'play-arrow';
+  const stacked = useStacked();
   const source = sourceOf(sound.audio, LIBRARY);
   const { settings, levels } = fields;
   const importing = sound.progress !== null;
@@ -108,15 +110,15 @@ function CueEditor({ draft, isNew, afterId, onSaved, close }: CueEditorProps) {
     <>
       {failure !== undefined && <Notice message={failure} />}
       {fields.submitted && !settings && (
-        <Words tone="alarm" size="xs">
-          Not saved yet: see the marked fields.
+        <Words tight numberOfLines={2} tone="alarm" size="xs">
+          {`Not saved. Check ${nameFaults(fields.errors)}.`}
         </Words>
       )}
       <View className="flex-row gap-2">
         <Button
           name={previewing ? 'Stop preview' : 'Preview'}
           label={previewing ? 'Stop' : 'Preview'}
-          icon={previewing ? 'stop' : 'play-arrow'}
+          icon={stacked ? undefined : previewIcon}
           tone={previewing ? 'live' : 'plain'}
           disabled={!source}
           className="flex-1"

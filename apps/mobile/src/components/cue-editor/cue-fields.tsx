@@ -4,6 +4,7 @@ import {
   Choice,
   Eyebrow,
   Field,
+  FieldRow,
   SliderField,
   SwatchChoice,
   Toggle,
@@ -20,6 +21,22 @@ const SLIDERS = [
   { key: 'fadeOutSec', label: 'Fade out', ...FADE },
 ] as const;
 
+const FIELD_WORDS = {
+  number: 'number',
+  name: 'name',
+  volume: 'volume',
+  fadeInSec: 'fade in',
+  fadeOutSec: 'fade out',
+  notes: 'notes',
+};
+
+/** For beside Save, from where the faulty fields may be out of view. */
+export const nameFaults = (errors: CueFormState['errors']) =>
+  Object.entries(FIELD_WORDS)
+    .filter(([key]) => key in errors)
+    .map(([, word]) => word)
+    .join(', ');
+
 export function NameFields({
   cueId,
   state: { form, errors, change },
@@ -33,10 +50,10 @@ export function NameFields({
   );
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-2">
+      <FieldRow>
         <Field
           label="Cue number"
-          className="w-28"
+          share={2}
           autoCapitalize="none"
           autoCorrect={false}
           value={form.number}
@@ -45,12 +62,12 @@ export function NameFields({
         />
         <Field
           label="Cue name"
-          className="flex-1"
+          share={3}
           value={form.name}
           error={errors.name}
           onChangeText={(name) => change({ name })}
         />
-      </View>
+      </FieldRow>
       {twin && (
         <Words
           role="status"

@@ -4,7 +4,7 @@ import {
   newCueSettings,
 } from '@stagecue/models';
 import { LIBRARY } from '@stagecue/sounds';
-import { Button, IconButton, Words } from '@stagecue/ui';
+import { Button, IconButton, useStacked, Words } from '@stagecue/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { endPreview, PREVIEW_ID, playPreview, useVoice } from '@/stores/voices';
@@ -13,6 +13,7 @@ import { Sheet } from '../sheets/sheet';
 function LibraryRow({ sound, onUse }: { sound: LibrarySound; onUse(): void }) {
   const { key, name, category, durationMs } = sound;
   const source = useVoice(PREVIEW_ID)?.sound.source;
+  const stacked = useStacked();
   const playing = source?.type === 'library' && source.key === key;
   const preview = () =>
     playPreview({
@@ -20,7 +21,7 @@ function LibraryRow({ sound, onUse }: { sound: LibrarySound; onUse(): void }) {
       source: { type: 'library', key, durationMs },
     });
   return (
-    <View className="border-line bg-card min-h-18 flex-row items-center gap-3 rounded-2xl border px-3">
+    <View className="border-line bg-card min-h-18 flex-row items-center gap-3 rounded-2xl border px-3 py-2">
       <IconButton
         name={`${playing ? 'Stop preview of' : 'Preview'} ${name}`}
         icon={playing ? 'stop' : 'play-arrow'}
@@ -28,10 +29,11 @@ function LibraryRow({ sound, onUse }: { sound: LibrarySound; onUse(): void }) {
         onPress={playing ? endPreview : preview}
       />
       <View className="flex-1 gap-1">
-        <Words face="bold" size="base">
+        <Words steady face="bold" size={stacked ? 'sm' : 'base'}>
           {name}
         </Words>
         <Words
+          steady
           tone="muted"
           size="xs"
         >{`${category} · ${formatDuration(durationMs)}`}</Words>

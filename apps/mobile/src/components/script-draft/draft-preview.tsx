@@ -12,7 +12,7 @@ import { PagePainter } from '@/device/pdf/page-painter';
 import { findCue } from '@/stores/show';
 import { PinHead } from '../pin-head';
 
-const PREVIEW_HEIGHT_PX = 420;
+const PREVIEW_HEIGHT_PX = 380;
 
 interface DraftPreviewProps {
   file: ScriptFile;

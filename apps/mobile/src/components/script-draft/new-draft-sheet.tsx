@@ -9,8 +9,9 @@ import {
   replaceScript,
 } from '@stagecue/models';
 import type { ImportedScript } from '@stagecue/storage';
-import { Button, Notice, Words } from '@stagecue/ui';
+import { Button, Notice, useTwoPanes, Words } from '@stagecue/ui';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { currentShow } from '@/stores/show';
 import { Sheet } from '../sheets/sheet';
 import { useOnceAtATime } from '../sheets/use-once-at-a-time';
@@ -25,6 +26,7 @@ interface NewDraftSheetProps {
 
 export function NewDraftSheet({ draft, onConfirm, close }: NewDraftSheetProps) {
   const [show] = useState(currentShow);
+  const twoPanes = useTwoPanes();
   const oldCount = show.script?.pageCount ?? 0;
   const newCount = draft.file.pageCount;
   const blankRow = (key: number): TypedShift => ({
@@ -65,7 +67,13 @@ export function NewDraftSheet({ draft, onConfirm, close }: NewDraftSheetProps) {
   const footer = (
     <>
       {failure !== undefined && <Notice message={failure} />}
-      <Words role="status" size="xs" tone={waiting > 0 ? 'caution' : 'muted'}>
+      <Words
+        tight
+        numberOfLines={3}
+        role="status"
+        size="xs"
+        tone={waiting > 0 ? 'caution' : 'muted'}
+      >
         {`Pins: ${pins.length - moved.length} stay, ${moved.length} move, ${waiting} wait in the tray.`}
       </Words>
       <Button
@@ -81,34 +89,40 @@ export function NewDraftSheet({ draft, onConfirm, close }: NewDraftSheetProps) {
     <Sheet
       title="New draft"
       subject={draft.file.fileName}
-      size="tall"
+      size={twoPanes ? 'wide' : 'tall'}
       closesFromOutside={false}
       footer={footer}
       onClose={close}
     >
-      <Words face="bold">{`The old script has ${countOf(oldCount, 'page')}. The new one has ${countOf(newCount, 'page')}.`}</Words>
-      {show.markers.length > 0 && (
-        <>
-          <Words tone="muted" size="xs">
-            Say where pages were inserted or removed, and the pins after them
-            shift to match.
-          </Words>
-          {read.map((row) => (
-            <ShiftRow key={row.typed.key} {...row} onChange={changeRow} />
-          ))}
-          <Button
-            name="Add another change"
-            size="small"
-            onPress={() => setRows([...rows, blankRow(rows.length)])}
+      <View className={twoPanes ? 'flex-row gap-6' : 'gap-3'}>
+        <View className={twoPanes ? 'flex-1 gap-3' : 'gap-3'}>
+          <Words face="bold">{`The old script has ${countOf(oldCount, 'page')}. The new one has ${countOf(newCount, 'page')}.`}</Words>
+          {show.markers.length > 0 && (
+            <>
+              <Words tone="muted" size="xs">
+                Say where pages were inserted or removed, and the pins after
+                them shift to match.
+              </Words>
+              {read.map((row) => (
+                <ShiftRow key={row.typed.key} {...row} onChange={changeRow} />
+              ))}
+              <Button
+                name="Add another change"
+                size="small"
+                onPress={() => setRows([...rows, blankRow(rows.length)])}
+              />
+            </>
+          )}
+        </View>
+        <View className={twoPanes ? 'flex-1' : undefined}>
+          <DraftPreview
+            file={draft.file}
+            page={page}
+            pins={pins}
+            onTurn={setTurnedTo}
           />
-        </>
-      )}
-      <DraftPreview
-        file={draft.file}
-        page={page}
-        pins={pins}
-        onTurn={setTurnedTo}
-      />
+        </View>
+      </View>
     </Sheet>
   );
 }

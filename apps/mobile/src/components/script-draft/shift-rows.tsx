@@ -1,6 +1,5 @@
 import { attemptSync, numberField, type PageShift } from '@stagecue/models';
-import { Card, Choice, Field } from '@stagecue/ui';
-import { View } from 'react-native';
+import { Card, Choice, Field, FieldRow } from '@stagecue/ui';
 
 const CHANGES = ['inserted', 'removed'] as const;
 
@@ -63,10 +62,10 @@ export function ShiftRow({
         value={typed.change}
         onChange={(change) => onChange({ ...typed, change })}
       />
-      <View className="flex-row gap-2">
+      <FieldRow>
         <Field
           label="How many pages"
-          className="flex-1"
+          share={1}
           inputMode="numeric"
           placeholder="0"
           value={typed.count}
@@ -75,13 +74,13 @@ export function ShiftRow({
         />
         <Field
           label="After old page"
-          className="flex-1"
+          share={1}
           inputMode="numeric"
           value={typed.afterPage}
           error={afterError}
           onChangeText={(afterPage) => onChange({ ...typed, afterPage })}
         />
-      </View>
+      </FieldRow>
     </Card>
   );
 }

@@ -1,5 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { Button, Column, EmptyState, Notice } from '@stagecue/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  IN_READING_ORDER,
+  Notice,
+} from '@stagecue/ui';
 import { View } from 'react-native';
 import {
   groupBySeverity,
@@ -39,6 +45,7 @@ export function CheckRoute() {
         {runButton}
       </View>
       <FlashList
+        {...IN_READING_ORDER}
         data={groupBySeverity(results)}
         getItemType={(row) => ('count' in row ? 'heading' : 'result')}
         keyExtractor={(row) =>

@@ -3,10 +3,8 @@ import { Button, EmptyState, useTwoPanes } from '@stagecue/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { attachScript } from '@/components/script-draft/attach-script';
-import { onKeys } from '@/device/system-input';
-import { turnBy, usePlacing } from '@/stores/script';
+import { usePlacing } from '@/stores/script';
 import { redrawMissingPages } from '@/stores/script-pages';
-import { useSheetOpen } from '@/stores/sheets';
 import { useLocked, useShow } from '@/stores/show';
 import { CuePane } from './components/cue-pane';
 import { PageToolbar } from './components/page-toolbar';
@@ -14,18 +12,6 @@ import { PageWindow } from './components/page-window';
 import { PlacingPanel } from './components/placing-panel';
 import { ScriptNotices } from './components/script-notices';
 import { StandbyBar } from './components/standby-bar';
-
-const forward = () => turnBy(1);
-const back = () => turnBy(-1);
-// Page-turning pedals send these too.
-const PAGE_KEYS = {
-  ArrowRight: forward,
-  ArrowDown: forward,
-  PageDown: forward,
-  ArrowLeft: back,
-  ArrowUp: back,
-  PageUp: back,
-};
 
 function NoScript() {
   const editable = !useLocked();
@@ -44,8 +30,6 @@ function NoScript() {
 function Reader({ script }: { script: Script }) {
   const twoPanes = useTwoPanes();
   const placing = usePlacing();
-  const covered = useSheetOpen();
-  useEffect(() => (covered ? undefined : onKeys(PAGE_KEYS)), [covered]);
   useEffect(() => {
     redrawMissingPages();
   }, []);

@@ -33,10 +33,12 @@ export function Verdict({ results }: { results: CheckResult[] }) {
   const verdict = errors > 0 ? 'Not ready' : 'Ready';
   return (
     <View role="status" aria-live="polite" className="flex-1">
-      <Heading tone={errors > 0 ? 'alarm' : 'live'}>
+      <Heading tight numberOfLines={2} tone={errors > 0 ? 'alarm' : 'live'}>
         {results.length > 0 ? verdict : 'No cues yet'}
       </Heading>
       <Words
+        tight
+        numberOfLines={2}
         tone="muted"
         size="xs"
       >{`${countOf(errors, 'error')}, ${countOf(warnings, 'warning')}`}</Words>
@@ -63,8 +65,10 @@ export function ResultRow({ result }: { result: CheckResult }) {
     >
       <Icon name={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <Words face="bold">{result.title}</Words>
-        <Words tone="muted" size="xs">
+        <Words steady face="bold">
+          {result.title}
+        </Words>
+        <Words steady tone="muted" size="xs">
           {result.message}
         </Words>
       </View>

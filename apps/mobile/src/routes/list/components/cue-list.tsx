@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Cue } from '@stagecue/models';
-import { holdScroll, useScrollGuard } from '@stagecue/ui';
+import { holdScroll, IN_READING_ORDER, useScrollGuard } from '@stagecue/ui';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -95,6 +95,7 @@ export function CueList({
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <FlashList
+          {...IN_READING_ORDER}
           ref={flashList}
           data={cues}
           keyExtractor={(cue) => cue.id}

@@ -1,5 +1,5 @@
 import { Button, IconButton, Notice, ProgressBar, Words } from '@stagecue/ui';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { dismissImportFailures, useImport } from '@/stores/imports';
 
 export function ImportStatus() {
@@ -12,7 +12,10 @@ export function ImportStatus() {
     return (
       <View className="border-line bg-card mx-2 mt-1 flex-row items-center gap-3 rounded-2xl border py-1 pr-1 pl-4">
         <View className="flex-1 gap-1.5">
-          <Words size="xs">{`Importing ${current} of ${running.total}`}</Words>
+          <Words
+            tight
+            size="xs"
+          >{`Importing ${current} of ${running.total}`}</Words>
           <ProgressBar label="Importing" fraction={running.fraction} />
         </View>
         <Button
@@ -26,10 +29,7 @@ export function ImportStatus() {
   }
   if (failures.length === 0) return null;
   return (
-    <ScrollView
-      className="max-h-48 grow-0"
-      contentContainerClassName="px-2 pt-1"
-    >
+    <View className="px-2 pt-1">
       <Notice
         message={failures
           .map(({ fileName, cause }) => `${fileName}: ${cause}`)
@@ -43,6 +43,6 @@ export function ImportStatus() {
           onPress={dismissImportFailures}
         />
       </Notice>
-    </ScrollView>
+    </View>
   );
 }

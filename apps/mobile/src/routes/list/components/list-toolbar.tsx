@@ -1,4 +1,10 @@
-import { AddButton, IconButton, Input } from '@stagecue/ui';
+import {
+  AddButton,
+  IconButton,
+  Input,
+  STEADY_TEXT_SCALE,
+  useCramped,
+} from '@stagecue/ui';
 import { View } from 'react-native';
 import { addCue } from '@/components/cue-editor/cue-editor';
 import { openMenu } from '@/components/sheets/menu';
@@ -19,6 +25,7 @@ export function ListToolbar({
   onSearch,
   onSelect,
 }: ListToolbarProps) {
+  const cramped = useCramped();
   const importing = useImport().running !== undefined;
   const openListMenu = () =>
     openMenu('Cue list', undefined, [
@@ -39,7 +46,8 @@ export function ListToolbar({
     <View className="min-h-15 flex-row items-center gap-1.5 px-2 pb-1">
       <Input
         label="Search cues"
-        placeholder="Search cues"
+        placeholder={cramped ? 'Search' : 'Search cues'}
+        maxFontSizeMultiplier={STEADY_TEXT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="always"

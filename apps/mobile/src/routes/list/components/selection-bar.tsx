@@ -10,7 +10,9 @@ import {
   Choice,
   Eyebrow,
   IconButton,
+  STEADY_TEXT_SCALE,
   SwatchChoice,
+  useCramped,
   Words,
 } from '@stagecue/ui';
 import { View } from 'react-native';
@@ -65,6 +67,7 @@ interface SelectionBarProps {
 
 export function SelectionBar({ shown, picked, onChange }: SelectionBarProps) {
   const cues = shown.filter(({ id }) => picked.has(id));
+  const cramped = useCramped();
   const none = cues.length === 0;
   const all = cues.length === shown.length;
   async function deletePicked() {
@@ -79,6 +82,8 @@ export function SelectionBar({ shown, picked, onChange }: SelectionBarProps) {
       />
       <Words
         role="status"
+        numberOfLines={2}
+        maxFontSizeMultiplier={cramped ? 1 : STEADY_TEXT_SCALE}
         size="xs"
         className="flex-1"
       >{`${cues.length} selected`}</Words>

@@ -6,6 +6,7 @@ import { useDurationMs, useLacksAudio } from '@/stores/show';
 import { useVoice } from '@/stores/voices';
 
 const ROOMY_MIN_PX = 760;
+const LONG_NAME_LENGTH = 32;
 
 function NumberBadge({ cue, size }: { cue: Cue; size: 'lg' | 'xl' | '3xl' }) {
   return (
@@ -13,7 +14,12 @@ function NumberBadge({ cue, size }: { cue: Cue; size: 'lg' | 'xl' | '3xl' }) {
       className="min-w-12 items-center rounded-xl px-2.5 py-0.5"
       style={{ backgroundColor: SWATCHES[cue.color] }}
     >
-      <Words tight face="bold" tone="night" size={size}>
+      <Words
+        tight
+        face="bold"
+        tone="night"
+        size={size === 'lg' && cue.number.length > 4 ? 'xs' : size}
+      >
         {cue.number}
       </Words>
     </View>
@@ -57,27 +63,59 @@ function StandbyDetails({ cue }: { cue: Cue }) {
   const durationMs = useDurationMs(cue);
   const lacksAudio = useLacksAudio(cue);
   const roomy = useRoomy();
+  const chips = (
+    <>
+      <Chip label={cue.kind} />
+      {durationMs !== undefined && <Chip label={formatDuration(durationMs)} />}
+      {cue.loop && <Chip label="Loops" icon="repeat" />}
+    </>
+  );
+  const fault = lacksAudio && (
+    <Chip label="Missing audio" icon="warning-amber" tone="alarm" />
+  );
+  const notes = cue.notes !== '' && (
+    <Words steady tone="muted" size={roomy ? 'base' : 'sm'}>
+      {cue.notes}
+    </Words>
+  );
+  // The notes say when to go, so neither a long name nor the chips may push them out of view.
+  if (!roomy) {
+    return (
+      <>
+        <View className="flex-row items-center gap-3">
+          <NumberBadge cue={cue} size="lg" />
+          <Words
+            tight
+            numberOfLines={2}
+            face="bold"
+            size="lg"
+            className="flex-1"
+          >
+            {cue.name}
+          </Words>
+        </View>
+        {fault && <View className="flex-row">{fault}</View>}
+        {notes}
+        <View className="flex-row flex-wrap gap-2">{chips}</View>
+      </>
+    );
+  }
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-2">
-        <NumberBadge cue={cue} size={roomy ? '3xl' : 'xl'} />
-        <Chip label={cue.kind} />
-        {durationMs !== undefined && (
-          <Chip label={formatDuration(durationMs)} />
-        )}
-        {cue.loop && <Chip label="Loops" icon="repeat" />}
-        {lacksAudio && (
-          <Chip label="Missing audio" icon="warning-amber" tone="alarm" />
-        )}
+        <NumberBadge cue={cue} size={cue.number.length > 4 ? 'xl' : '3xl'} />
+        {chips}
+        {fault}
       </View>
-      <Words face="bold" size={roomy ? '2xl' : 'xl'}>
+      <Words
+        tight
+        numberOfLines={3}
+        face="bold"
+        size={cue.name.length > LONG_NAME_LENGTH ? 'xl' : '2xl'}
+      >
         {cue.name}
       </Words>
-      {cue.notes !== '' && (
-        <Words tone="muted" size="base">
-          {cue.notes}
-        </Words>
-      )}
+      {notes}
     </>
   );
 }

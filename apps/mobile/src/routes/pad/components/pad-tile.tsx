@@ -14,7 +14,19 @@ import { useVoice } from '@/stores/voices';
 
 const RING_PX = 64;
 
-export function PadTile({ cue, guard }: { cue: Cue; guard: ScrollGuard }) {
+/** So that the number stays inside the ring. */
+function numberSize({ length }: string) {
+  if (length > 5) return '2xs';
+  return length > 3 ? 'sm' : 'xl';
+}
+
+interface PadTileProps {
+  cue: Cue;
+  guard: ScrollGuard;
+  large: boolean;
+}
+
+export function PadTile({ cue, guard, large }: PadTileProps) {
   const voice = useVoice(cue.id);
   const lacksAudio = useLacksAudio(cue);
   return (
@@ -37,7 +49,8 @@ export function PadTile({ cue, guard }: { cue: Cue; guard: ScrollGuard }) {
             tight
             face="bold"
             tone="night"
-            size={cue.number.length > 3 ? 'sm' : 'xl'}
+            size={numberSize(cue.number)}
+            maxFontSizeMultiplier={cue.number.length > 5 ? 1 : undefined}
           >
             {cue.number}
           </Words>
@@ -47,7 +60,7 @@ export function PadTile({ cue, guard }: { cue: Cue; guard: ScrollGuard }) {
           numberOfLines={2}
           face="bold"
           tone="night"
-          size="xs"
+          size={large ? 'base' : 'xs'}
           className="text-center"
         >
           {cue.name}

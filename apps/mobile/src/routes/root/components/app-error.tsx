@@ -24,7 +24,7 @@ export function AppError(props: FallbackProps) {
         />
         <StopAllButton />
       </View>
-      <ScreenError {...props} />
+      <ScreenError alone {...props} />
     </View>
   );
 }

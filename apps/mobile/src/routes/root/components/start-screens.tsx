@@ -11,6 +11,7 @@ export function OpenElsewhere() {
     <View role="main" className="flex-1">
       <EmptyState
         isError
+        alone
         icon="tab"
         title="Open in another tab"
         message="Stage Sound Cue is open elsewhere in this browser. Close it there and this tab takes over."
@@ -43,6 +44,7 @@ export function StartFailure({ failure }: { failure: Error }) {
       <SheetHost>
         <EmptyState
           isError
+          alone
           icon="error-outline"
           title="Your sets can't be opened"
           message={explain(failure)}

@@ -1,6 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type Cue, cueLabel } from '@stagecue/models';
-import { Eyebrow, Press, useScrollGuard, Words } from '@stagecue/ui';
+import {
+  Eyebrow,
+  IN_READING_ORDER,
+  Press,
+  useScrollGuard,
+  Words,
+} from '@stagecue/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CueCard } from '@/components/cue-card';
@@ -14,7 +20,7 @@ import { usePlayPinsByCue } from '../use-pins';
 export function TurnToCue({ cue, page }: { cue: Cue; page: number }) {
   return (
     <Press
-      name={`Turn to cue ${cueLabel(cue)}`}
+      name={`Turn to cue ${cueLabel(cue)}, page ${page}`}
       onPress={() => turnToCue(cue.id)}
       className="border-line min-w-12 items-center justify-center border-l px-1"
     >
@@ -44,7 +50,7 @@ export function CuePane() {
           <CuePlayArea
             cue={cue}
             movedSince={guard.movedSince}
-            className="flex-1 flex-row items-center gap-2 px-2"
+            className="flex-1 flex-row items-center gap-2 p-2"
           >
             <CueFace cue={cue} />
           </CuePlayArea>
@@ -58,6 +64,7 @@ export function CuePane() {
     <View className="flex-1 pb-1">
       <Eyebrow className="px-3 py-2">Running order</Eyebrow>
       <FlashList
+        {...IN_READING_ORDER}
         data={cues}
         keyExtractor={(cue) => cue.id}
         renderItem={renderCue}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Script } from '@stagecue/models';
-import { Press, Words } from '@stagecue/ui';
+import { IN_READING_ORDER, Press, Words } from '@stagecue/ui';
 import clsx from 'clsx';
 import { useWindowDimensions, View } from 'react-native';
 import { PinHead } from '@/components/pin-head';
@@ -65,6 +65,7 @@ function OverviewSheet({ script, close }: { script: Script; close(): void }) {
       onClose={close}
     >
       <FlashList
+        {...IN_READING_ORDER}
         key={columns}
         data={script.pageShapes.map((_, index) => index + 1)}
         numColumns={columns}

@@ -5,9 +5,8 @@ import {
   type Marker,
   numberField,
 } from '@stagecue/models';
-import { Button, Field } from '@stagecue/ui';
+import { Button, Field, FieldRow } from '@stagecue/ui';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Sheet } from '@/components/sheets/sheet';
 import { useOnceAtATime } from '@/components/sheets/use-once-at-a-time';
 import { movePin, turnTo } from '@/stores/script';
@@ -52,7 +51,7 @@ function PinMover({ pin, cue, close }: PinMoverProps) {
     value: typed[key],
     error: error?.message,
     selectTextOnFocus: true,
-    className: 'flex-1',
+    share: 1,
     onChangeText: (text: string) => setTyped({ ...typed, [key]: text }),
     onSubmitEditing: move,
   });
@@ -63,7 +62,7 @@ function PinMover({ pin, cue, close }: PinMoverProps) {
       footer={<Button name="Move" tone="main" onPress={move} />}
       onClose={close}
     >
-      <View className="flex-row gap-2">
+      <FieldRow>
         <Field
           label="To page"
           inputMode="numeric"
@@ -72,7 +71,7 @@ function PinMover({ pin, cue, close }: PinMoverProps) {
         />
         <Field label="Across %" inputMode="decimal" {...field('x', xError)} />
         <Field label="Down %" inputMode="decimal" {...field('y', yError)} />
-      </View>
+      </FieldRow>
     </Sheet>
   );
 }

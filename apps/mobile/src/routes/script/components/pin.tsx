@@ -19,6 +19,7 @@ import { firePin, removePin } from '@/stores/script';
 import { useIsStandby, useLacksAudio } from '@/stores/show';
 import { useVoice } from '@/stores/voices';
 import type { LaidOutPin } from '../lay-out-pins';
+import { bringIntoView } from '../pan';
 import { openPinMover } from './pin-mover-sheet';
 
 const ANCHOR = { position: 'absolute', left: 0, top: 0 } as const;
@@ -97,6 +98,7 @@ export function Pin({
         accessibilityHint={statuses.map(({ word }) => word).join(', ')}
         className="web:cursor-pointer h-12 items-center justify-center"
         style={{ width }}
+        onFocus={() => bringIntoView(pin, frame)}
         {...activation(() => firePin(pin), editable ? edits : undefined)}
       >
         {isStandby && (

@@ -1,6 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { cueLabel, type Marker, pinsInTray } from '@stagecue/models';
-import { Button, IconButton, Words } from '@stagecue/ui';
+import {
+  Button,
+  IconButton,
+  IN_READING_ORDER,
+  useCramped,
+  Words,
+} from '@stagecue/ui';
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { PinHead } from '@/components/pin-head';
 import { Sheet } from '@/components/sheets/sheet';
@@ -16,6 +23,7 @@ interface PinsSheetProps {
 
 function PinsSheet({ of, close }: PinsSheetProps) {
   const page = usePage();
+  const cramped = useCramped();
   const cues = useCuesById();
   const onPage = usePinsByPage().get(page) ?? [];
   const inTray = pinsInTray(usePinned());
@@ -31,15 +39,26 @@ function PinsSheet({ of, close }: PinsSheetProps) {
     if (!cue) return null;
     const what = `${pin.action === 'stop' ? 'stop ' : ''}pin of ${cueLabel(cue)}`;
     return (
-      <View className="border-line bg-card mb-2 min-h-18 flex-row items-center gap-2 rounded-2xl border px-2">
-        <PinHead cue={cue} action={pin.action} />
-        <View className="flex-1">
-          <Words face="bold" numberOfLines={2}>
-            {cue.name}
-          </Words>
-          {of === 'tray' && (
-            <Words tone="muted" size="xs">{`Was on page ${pin.page}`}</Words>
+      <View className="border-line bg-card mb-2 min-h-18 flex-row flex-wrap content-center items-center justify-end gap-2 rounded-2xl border p-2">
+        <View
+          className={clsx(
+            'flex-row items-center gap-2',
+            cramped ? 'w-full' : 'flex-1',
           )}
+        >
+          <PinHead cue={cue} action={pin.action} />
+          <View className="flex-1">
+            <Words steady face="bold" numberOfLines={2}>
+              {cue.name}
+            </Words>
+            {of === 'tray' && (
+              <Words
+                steady
+                tone="muted"
+                size="xs"
+              >{`Was on page ${pin.page}`}</Words>
+            )}
+          </View>
         </View>
         {of === 'tray' && (
           <Button
@@ -76,6 +95,7 @@ function PinsSheet({ of, close }: PinsSheetProps) {
     <Sheet {...heading} closeLabel="Close" size="list" onClose={close}>
       {pins.length === 0 && <Words tone="muted">There are no pins here.</Words>}
       <FlashList
+        {...IN_READING_ORDER}
         data={pins}
         keyExtractor={(pin) => pin.id}
         renderItem={renderPin}

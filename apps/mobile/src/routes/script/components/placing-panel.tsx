@@ -1,6 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type Cue, cuesOutOfOrder } from '@stagecue/models';
-import { Button, IconButton, Words } from '@stagecue/ui';
+import {
+  Button,
+  IconButton,
+  IN_READING_ORDER,
+  useCramped,
+  Words,
+} from '@stagecue/ui';
 import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { addCue } from '@/components/cue-editor/cue-editor';
@@ -15,23 +21,37 @@ const togglePinAction = () =>
     action: action === 'play' ? 'stop' : 'play',
   }));
 
+const DONE = {
+  name: 'Done placing',
+  tone: 'main',
+  onPress: endPlacing,
+} as const;
+
 function PlacingTools({ placed, strays }: { placed: number; strays: number }) {
   const total = useCues().length;
   const { chosen, action } = useScript();
   const canUndo = useToast(({ toast }) => toast?.quiet === true);
+  const cramped = useCramped();
+  const maxScale = cramped ? 1 : undefined;
   const stopping = action === 'stop';
   const idleHint = strays > 0 ? `${strays} out of order` : 'Choose a cue';
-  const chosenHint = stopping ? 'Tap where it stops' : 'Tap the page';
+  const chosenHint = stopping ? 'Tap its stop' : 'Tap the page';
   return (
     <View className="h-13 flex-row items-center gap-1 pr-2 pl-3">
       <View role="status" className="flex-1">
         <Words
           tight
           numberOfLines={2}
+          maxFontSizeMultiplier={maxScale}
           face="bold"
           size="xs"
         >{`${placed} of ${total} placed`}</Words>
-        <Words tight size="2xs" tone={chosen ? 'actionInk' : 'muted'}>
+        <Words
+          tight
+          maxFontSizeMultiplier={maxScale}
+          size="2xs"
+          tone={chosen ? 'actionInk' : 'muted'}
+        >
           {chosen ? chosenHint : idleHint}
         </Words>
       </View>
@@ -56,13 +76,8 @@ function PlacingTools({ placed, strays }: { placed: number; strays: number }) {
           addCue({ onSaved: (cueId) => chooseCue(findCue(cueId)) })
         }
       />
-      <Button
-        name="Done placing"
-        label="Done"
-        tone="main"
-        size="small"
-        onPress={endPlacing}
-      />
+      {cramped && <IconButton {...DONE} icon="check" />}
+      {!cramped && <Button {...DONE} label="Done" size="small" />}
     </View>
   );
 }
@@ -100,6 +115,7 @@ export function PlacingPanel({ layout }: { layout: 'bar' | 'pane' }) {
     <View className={layout === 'pane' ? 'flex-1' : 'h-28'}>
       <PlacingTools placed={pins.size} strays={strays.size} />
       <FlashList
+        {...IN_READING_ORDER}
         ref={list}
         horizontal={layout === 'bar'}
         data={cues}

@@ -1,5 +1,5 @@
 import { type Cue, cueLabel } from '@stagecue/models';
-import { Icon, Press, Words } from '@stagecue/ui';
+import { Icon, Press, useCramped, Words } from '@stagecue/ui';
 import { View } from 'react-native';
 import { CueNumber } from '@/components/cue-face';
 import { GoButton } from '@/components/go-button';
@@ -8,10 +8,11 @@ import { standbyOf, useLocked, useShow } from '@/stores/show';
 import { usePlayPinsByCue } from '../use-pins';
 
 const FRAME =
-  'h-14 flex-1 flex-row items-center gap-1.5 overflow-hidden rounded-xl border border-line bg-card pr-2';
+  'h-14 flex-1 flex-row items-center gap-1.5 overflow-hidden rounded-xl border border-line bg-card pr-2 pl-1';
 
 function StandbyCue({ cue }: { cue: Cue }) {
   const pin = nextPinOf(usePlayPinsByCue().get(cue.id), usePage());
+  const cramped = useCramped();
   const where = pin ? `page ${pin.page}` : 'no pin';
   return (
     <Press
@@ -22,7 +23,9 @@ function StandbyCue({ cue }: { cue: Cue }) {
     >
       <CueNumber cue={cue} />
       <View className="flex-1">
-        <Words tight size="2xs" tone="actionInk">{`Standby · ${where}`}</Words>
+        <Words tight size="2xs" tone="actionInk">
+          {cramped ? where : `Standby · ${where}`}
+        </Words>
         <Words tight face="bold" size="sm">
           {cue.name}
         </Words>

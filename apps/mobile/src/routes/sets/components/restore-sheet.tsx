@@ -44,7 +44,13 @@ export function RestoreSheet({ backup, close }: RestoreSheetProps) {
   }
 
   return (
-    <Sheet title="Restore a backup" closesFromOutside={false} onClose={close}>
+    <Sheet
+      // Afresh for the second step, since the button that had focus is gone.
+      key={String(choosing)}
+      title="Restore a backup"
+      closesFromOutside={false}
+      onClose={close}
+    >
       <Card>
         <Words face="bold" size="lg">
           {backup.name}

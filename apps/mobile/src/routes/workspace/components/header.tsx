@@ -1,4 +1,4 @@
-import { Heading, IconButton } from '@stagecue/ui';
+import { Heading, IconButton, useCramped } from '@stagecue/ui';
 import { View } from 'react-native';
 import { StopAllButton } from '@/components/stop-all-button';
 import { useSheetOpen } from '@/stores/sheets';
@@ -10,6 +10,7 @@ export function Header() {
   const name = useShow(({ show }) => show.set.name);
   // Leaving or locking under an open editor would lose what was typed.
   const busy = useSheetOpen();
+  const cramped = useCramped();
   return (
     <View role="banner" className="h-15 flex-row items-center gap-2 pr-2">
       <IconButton
@@ -23,8 +24,8 @@ export function Header() {
         aria-level={1}
         tight
         face="bold"
-        size="base"
-        numberOfLines={2}
+        size={cramped ? 'sm' : 'base'}
+        numberOfLines={cramped ? 1 : 2}
         className="-ml-2 flex-1"
       >
         {name}

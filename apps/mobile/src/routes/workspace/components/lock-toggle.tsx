@@ -7,6 +7,7 @@ import {
   TouchSurface,
   usePalette,
 } from '@stagecue/ui';
+import clsx from 'clsx';
 import { useEffect, useRef, useState } from 'react';
 import { ask } from '@/components/sheets/ask';
 import { tick } from '@/device/haptics';
@@ -45,7 +46,7 @@ async function askToUnlock() {
     unlock();
 }
 
-function HoldToUnlock() {
+function HoldToUnlock({ disabled }: { disabled: boolean }) {
   const { caution } = usePalette();
   const hold = useRef<{
     start: Touch;
@@ -61,7 +62,7 @@ function HoldToUnlock() {
   }
 
   function follow(touch: Touch) {
-    if (touch.phase === 'down' && !hold.current) {
+    if (touch.phase === 'down' && !hold.current && !disabled) {
       const timer = setTimeout(() => {
         letGo();
         unlock();
@@ -89,8 +90,12 @@ function HoldToUnlock() {
       role="button"
       aria-label="Unlock show"
       onTouch={follow}
-      className="border-caution bg-raised size-12 items-center justify-center rounded-xl border"
-      {...activation(askToUnlock)}
+      aria-disabled={disabled}
+      className={clsx(
+        'border-caution bg-raised size-12 items-center justify-center rounded-xl border',
+        disabled ? 'opacity-40' : 'opacity-100',
+      )}
+      {...activation(() => disabled || askToUnlock())}
     >
       <Icon name="lock" tone="caution" />
       {heldAt !== undefined && (
@@ -115,14 +120,5 @@ export function LockToggle({ disabled }: { disabled: boolean }) {
         onPress={lock}
       />
     );
-  if (disabled)
-    return (
-      <IconButton
-        name="Unlock show"
-        icon="lock"
-        disabled
-        onPress={askToUnlock}
-      />
-    );
-  return <HoldToUnlock />;
+  return <HoldToUnlock disabled={disabled} />;
 }

@@ -1,5 +1,5 @@
 import type { SetView } from '@stagecue/storage';
-import { Icon, type IconName, Press, Words } from '@stagecue/ui';
+import { Icon, type IconName, Press, useCramped, Words } from '@stagecue/ui';
 import clsx from 'clsx';
 import { View } from 'react-native';
 import { useSheetOpen } from '@/stores/sheets';
@@ -16,6 +16,7 @@ const TABS: { tab: SetView['tab']; name: string; icon: IconName }[] = [
 export function TabBar() {
   const current = useView((view) => view.tab);
   const busy = useSheetOpen();
+  const cramped = useCramped();
   return (
     <View role="navigation" className="items-center px-2 pb-1.5">
       <View
@@ -42,6 +43,7 @@ export function TabBar() {
             />
             <Words
               tight
+              maxFontSizeMultiplier={cramped ? 1 : undefined}
               face="display"
               size="sm"
               tone={tab === current ? 'actionInk' : 'muted'}
