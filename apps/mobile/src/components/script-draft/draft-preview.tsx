@@ -42,7 +42,10 @@ export function DraftPreview({ file, page, pins, onTurn }: DraftPreviewProps) {
           disabled={page <= 1}
           onPress={() => onTurn(page - 1)}
         />
-        <Words className="flex-1 text-center">{`New page ${page} of ${file.pageCount}`}</Words>
+        <Words
+          steady
+          className="flex-1 text-center"
+        >{`New page ${page} of ${file.pageCount}`}</Words>
         <IconButton
           name="Next page"
           icon="chevron-right"

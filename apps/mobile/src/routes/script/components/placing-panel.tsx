@@ -35,7 +35,8 @@ function PlacingTools({ placed, strays }: { placed: number; strays: number }) {
   const maxScale = cramped ? 1 : undefined;
   const stopping = action === 'stop';
   const idleHint = strays > 0 ? `${strays} out of order` : 'Choose a cue';
-  const chosenHint = stopping ? 'Tap its stop' : 'Tap the page';
+  const stopHint = cramped ? 'Tap its stop' : 'Tap where it stops';
+  const chosenHint = stopping ? stopHint : 'Tap the page';
   return (
     <View className="h-13 flex-row items-center gap-1 pr-2 pl-3">
       <View role="status" className="flex-1">

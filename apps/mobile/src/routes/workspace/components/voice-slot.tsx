@@ -30,7 +30,7 @@ function readClock(voice: Voice) {
 function VoiceClock({ voice }: { voice: Voice }) {
   const reading = useSyncExternalStore(onEveryStep, () => readClock(voice));
   return (
-    <Words tight size="2xs" tone="live">
+    <Words tight maxFontSizeMultiplier={1} size="2xs" tone="live">
       {reading}
     </Words>
   );
