@@ -13,6 +13,7 @@ import {
   FULL,
   levelNow,
   roughness,
+  SILENT,
   silentAfter,
   TAKES,
 } from './support/hearing.js';
@@ -26,6 +27,11 @@ const { PLAYER_CONTRACT } = createRequire(import.meta.url)(
 
 const HZ = 440;
 const tone = (seconds) => toneWav({ hz: HZ, seconds, amplitude: FULL });
+const WAV_HEADER_BYTES = 44;
+const LEAD_IN_BYTES = 44_100;
+/** Silent for its first half second. */
+const lateTone = () =>
+  tone(5).fill(0, WAV_HEADER_BYTES, WAV_HEADER_BYTES + LEAD_IN_BYTES);
 const sourceOf = (name, durationMs) => ({
   type: 'file',
   path: `${name}.wav`,
@@ -35,6 +41,7 @@ const sourceOf = (name, durationMs) => ({
 const SOURCES = {
   long: sourceOf('long', 25_000),
   short: sourceOf('short', 500),
+  late: sourceOf('late', 5000),
   corrupt: sourceOf('corrupt', 1000),
   missing: sourceOf('missing', 1000),
 };
@@ -69,6 +76,7 @@ const test = base.extend({
       'index.html': '<script src="players.js"></script>',
       'long.wav': tone(25),
       'short.wav': tone(0.5),
+      'late.wav': lateTone(),
       'corrupt.wav': 'not a sound'.repeat(100),
     };
     for (const [name, content] of Object.entries(files))
@@ -111,6 +119,32 @@ test('a short loop fired before it was made ready has no gap', async ({
     .poll(() => roughness(loopback, HZ, now(), now() + 600), TAKES)
     .toBeLessThan(CLICK);
   await expectTone(loopback, HZ);
+});
+
+test('a streamed sound fired again starts clean from the top, on the same element', async ({
+  page,
+  loopback,
+}) => {
+  const { call } = rigOf(page, loopback);
+  await page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    window.played = new Set();
+    HTMLMediaElement.prototype.play = function () {
+      window.played.add(this);
+      return play.call(this);
+    };
+  });
+  await call('open');
+  for (let firing = 0; firing < 3; firing++) {
+    const { value } = await call('load', 'late', { ahead: false });
+    const firedAt = now();
+    await call('start', value, 1);
+    expect(await loopback.peak(firedAt, firedAt + 400)).toBeLessThan(SILENT);
+    await expectTone(loopback, HZ);
+    await call('dispose', value);
+    await silentAfter(loopback);
+  }
+  expect(await page.evaluate(() => window.played.size)).toBe(1);
 });
 
 for (let first = 0; first < PLAYER_CONTRACT.length; first += CASES_IN_TEST) {

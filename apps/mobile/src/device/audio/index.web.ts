@@ -2,7 +2,7 @@ import type { AudioOutput, Clock } from '@stagecue/playback';
 import { createBufferFeed } from './browser/buffer-feed';
 import { session } from './browser/context';
 import { decodedSounds, isShortLoop } from './browser/decoded-sounds';
-import { loadElement } from './browser/media-element';
+import { loadElement, unloadElement } from './browser/media-element';
 import { createBrowserPlayer } from './browser/player';
 import { readStored } from './browser/read-source';
 import { loadStreamFeed } from './browser/stream-feed';
@@ -37,6 +37,7 @@ export const output: AudioOutput = {
 };
 
 export async function probeAudio(path: string): Promise<void> {
-  const { release } = await loadElement(await readStored(path));
-  release();
+  const element = new Audio();
+  await loadElement(element, await readStored(path));
+  unloadElement(element);
 }

@@ -12,23 +12,30 @@ function whenPlayable(element: HTMLAudioElement) {
       if (!document.hidden) reject(playbackFailure('slow'));
     }, LOAD_TIMEOUT_MS);
     element.oncanplay = () => resolve();
+    element.onseeked = () => resolve();
     element.onerror = () =>
       reject(playbackFailure('unplayable', element.error));
   }).finally(() => clearInterval(timeout));
 }
 
-export async function loadElement(blob: Blob) {
-  const url = URL.createObjectURL(blob);
-  const element = new Audio(url);
+/** Only loading nothing makes the browser let go of its decoder. */
+export function unloadElement(element: HTMLAudioElement) {
+  const url = element.src;
+  element.removeAttribute('src');
+  element.load();
+  URL.revokeObjectURL(url);
+}
 
-  function release() {
-    element.pause();
-    // Only loading nothing makes the browser let go of its decoder.
-    element.removeAttribute('src');
-    element.load();
-    URL.revokeObjectURL(url);
-  }
+export function loadElement(element: HTMLAudioElement, blob: Blob) {
+  unloadElement(element);
+  element.src = URL.createObjectURL(blob);
+  return onFailure(
+    () => whenPlayable(element),
+    () => unloadElement(element),
+  );
+}
 
-  await onFailure(() => whenPlayable(element), release);
-  return { element, release };
+export function rewindElement(element: HTMLAudioElement) {
+  element.currentTime = 0;
+  return whenPlayable(element);
 }

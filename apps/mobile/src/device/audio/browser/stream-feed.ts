@@ -1,21 +1,20 @@
 import { playbackFailure, type Recording } from '@stagecue/playback';
-import { audioContext, session } from './context';
+import { session } from './context';
+import { putDeckBack, takeDeck } from './decks';
 import type { Feed } from './feed';
-import { loadElement } from './media-element';
-import { readSource } from './read-source';
 
 /** Plays from the file through a media element, so length costs no memory. */
 export async function loadStreamFeed({
   source,
   loop,
 }: Recording): Promise<Feed> {
-  const { element, release } = await loadElement(await readSource(source));
-  // From here on the element is heard only through the player's gain.
-  const node = audioContext().createMediaElementSource(element);
+  const deck = await takeDeck(source);
+  const { element, node } = deck;
   let running = false;
   let heldAtSec = 0;
 
   element.loop = loop;
+  element.onended = null;
   // Media keys and the system pause and start elements without asking.
   element.onpause = () => {
     if (running && element.paused && !element.ended) session.interrupt();
@@ -49,8 +48,7 @@ export async function loadStreamFeed({
     },
     release() {
       running = false;
-      node.disconnect();
-      release();
+      putDeckBack(deck);
     },
   };
 }
