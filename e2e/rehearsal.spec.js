@@ -73,7 +73,7 @@ test('a pin moves to another page, and a rehearsal starts from there on a dim pa
   await press(page, 'Page 2: cue 4, cue 5, stop 2');
   await chooseFromScriptMenu(page, 'Stand by from this page');
   await expect(button(page, `Standby cue ${moved}`)).toBeVisible();
-  await expect(stripVoices(page)).toHaveCount(0);
+  expect(await stripVoices(page).count()).toBe(0);
 
   await expect.poll(() => paperBrightness(page)).toBeGreaterThan(250);
   await chooseFromScriptMenu(page, 'Dim the page');
@@ -132,7 +132,8 @@ test('the touch that stops a fling plays nothing, and the next one does', async 
   const fingers = await fingersOn(page);
   await Promise.all([fingers.down(middle), fingers.up()]);
   await page.waitForTimeout(500);
-  await expect(stripVoices(page)).toHaveCount(0);
+  // Read once: waiting for none would pass as soon as the cue ended.
+  expect(await stripVoices(page).count()).toBe(0);
 
   const offset = await travel.evaluate((state) => state.offset);
   const inView = Math.round(offset / ROW_PITCH_PX) + 3;
