@@ -1,6 +1,6 @@
 import { playbackFailure } from '@stagecue/playback';
+import { encodingOf } from '@stagecue/storage';
 import { Platform } from 'react-native';
-import { encodingOf } from '../../../../../../packages/storage/src/inspect-audio';
 import { files } from '../../files';
 
 /** Android's extractors read these, but only some makers add a decoder. */
