@@ -2,11 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { TextWriter, Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
-import {
-  wavChunk,
-  wavFile,
-  wavFormat,
-} from '../packages/storage/tests/support/audio.js';
+import { adpcmWav } from '../packages/storage/tests/support/audio.js';
 import {
   passwordScript,
   TARGET_PAGES,
@@ -36,18 +32,6 @@ const SCRIPTS_IN_TEST = 5;
 // Decoders differ on whether an encoder's padding, two or three frames, counts.
 const DURATION_SLACK_MS = 80;
 
-const adpcmFile = () =>
-  wavFile([
-    wavFormat({
-      tag: 17,
-      sampleRate: 8000,
-      bits: 4,
-      blockBytes: 256,
-      samplesPerBlock: 505,
-    }),
-    wavChunk('data', Buffer.alloc(256 * 16)),
-  ]);
-
 const GENERATED = [
   {
     file: 'tone.wav',
@@ -58,7 +42,7 @@ const GENERATED = [
   },
   {
     file: 'packed.wav',
-    load: () => fileOf('packed.wav', adpcmFile()),
+    load: () => fileOf('packed.wav', adpcmWav()),
     codec: 'adpcm_ima_wav',
   },
   {

@@ -1,45 +1,31 @@
 import {
-  passwordScript,
   TARGET_PAGES,
   TARGETS,
   targetScript,
-  textScript,
 } from '../packages/storage/tests/support/pdfs.js';
 import { expect, test } from './support/fixtures.js';
 import {
-  attachScript,
   button,
   centreOf,
-  chooseFiles,
   field,
-  fileOf,
   goToPage,
-  importFiles,
   lockShow,
   pin,
-  pinSpot,
   placeCue,
   press,
-  startSet,
   stripVoices,
   tap,
-  toneFile,
 } from './support/operator.js';
 import { pinMissPx } from './support/pin-sighting.js';
+import {
+  BELL,
+  expectPage,
+  expectPinAt,
+  RAIN,
+  startWithScript,
+  WIND,
+} from './support/scripted-set.js';
 import { handOn, INPUTS, pinch, shifted } from './support/touch.js';
-
-const [BELL, RAIN, WIND] = ['1, Bell', '2, Rain', '3, Wind'];
-
-async function startWithScript(page, script = textScript(4)) {
-  await startSet(page);
-  await importFiles(
-    page,
-    ['Bell', 'Rain', 'Wind'].map((name) =>
-      toneFile(name, { seconds: 120, sampleRate: 8000 }),
-    ),
-  );
-  await attachScript(page, fileOf('Play.pdf', await script));
-}
 
 const pageBox = (page) => page.getByTestId('script-page').boundingBox();
 async function onPage(page, x, y) {
@@ -50,12 +36,6 @@ async function choose(page, cue) {
   await tap(button(page, `Place cue ${cue}`));
   await page.getByText('Tap the page').waitFor();
 }
-const expectPage = (page, number) =>
-  expect(field(page, 'Page number')).toHaveValue(String(number));
-const expectPinAt = (page, cue, x, y) =>
-  expect
-    .poll(() => pinSpot(page, cue))
-    .toEqual({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) });
 
 /** The page fits the window at first, so the zoom is how much it has outgrown it. */
 async function zoomOf(page) {
@@ -286,75 +266,4 @@ test('a pin stays within 2 px of its printed target', async ({ page }) => {
   await page.reload();
   await expectPage(page, TARGET_PAGES.length);
   await expectOnTargetAtEachZoom('after a reload');
-});
-
-async function offerDraft(page, name, bytes) {
-  await press(page, 'Script menu');
-  await chooseFiles(page, 'Replace script', fileOf(name, bytes));
-}
-
-test('a new draft shifts pins, and keeps those without a page in the tray', async ({
-  page,
-}) => {
-  await startWithScript(page);
-  await placeCue(page, BELL, { pageNumber: 1 });
-  await placeCue(page, RAIN, { pageNumber: 2, x: 0.3, y: 0.6 });
-  await placeCue(page, WIND, { pageNumber: 4 });
-  const draft = await textScript(5, { title: 'Draft' });
-
-  await offerDraft(page, 'Draft.pdf', draft);
-  await expect(
-    page.getByText('The old script has 4 pages. The new one has 5 pages.'),
-  ).toBeVisible();
-  await press(page, 'Cancel');
-  await expect(page.getByTestId('page-count')).toHaveText('4');
-
-  await offerDraft(page, 'Draft.pdf', draft);
-  await field(page, 'How many pages').fill('2');
-  await field(page, 'After old page').fill('1');
-  await expect(
-    page.getByText('Pins: 1 stay, 1 move, 1 wait in the tray.'),
-  ).toBeVisible();
-  await press(page, 'Replace script');
-  await expect(page.getByTestId('page-count')).toHaveText('5');
-  await expectPinAt(page, RAIN, 0.3, 0.6);
-  await expectPage(page, 4);
-
-  await tap(button(page, 'Next page'));
-  await press(page, 'Open tray');
-  await press(page, `Place pin of ${WIND} again`);
-  await page.getByText('Tap the page').waitFor();
-  await page.getByTestId('script-window').click();
-  await expectPinAt(page, WIND, 0.5, 0.5);
-  await expect(page.getByText('3 of 3 placed')).toBeVisible();
-  await expect(button(page, 'Open tray')).toBeHidden();
-});
-
-test('a bad or missing script never costs a pin', async ({ page }) => {
-  const script = await textScript(4);
-  await startWithScript(page, script);
-  await placeCue(page, BELL, { x: 0.3, y: 0.6 });
-  for (const [bytes, cause] of [
-    ['Act one, scene one', 'not a PDF'],
-    [script.slice(0, script.length / 2), 'cut short'],
-    [await passwordScript(), 'needs a password'],
-  ]) {
-    await offerDraft(page, 'Bad.pdf', bytes);
-    await expect(page.getByRole('alert')).toContainText(cause);
-    await press(page, 'Close');
-    await expectPinAt(page, BELL, 0.3, 0.6);
-  }
-
-  await page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const shows = await root.getDirectoryHandle('shows');
-    const media = await shows.getDirectoryHandle('media');
-    for await (const name of media.keys())
-      if (name.endsWith('.pdf')) await media.removeEntry(name);
-  });
-  await page.reload();
-  await expect(page.getByRole('alert')).toContainText('Script missing');
-  await chooseFiles(page, 'Attach script PDF', fileOf('Play.pdf', script));
-  await expect(page.getByText(/^Script missing/)).toBeHidden();
-  await expectPinAt(page, BELL, 0.3, 0.6);
 });

@@ -5,7 +5,8 @@ import { audioContext } from './context';
 import { loadElement, rewindElement, unloadElement } from './media-element';
 import { readSource } from './read-source';
 
-const MOST_KEPT_LOADED = 4;
+/** A cue that plays again needs two: its voice and its ready player. */
+const MOST_KEPT_LOADED = 32;
 /** Its resampler still holds a moment of the last sound, which must not open the next. */
 const DRAIN_SEC = 0.1;
 

@@ -24,6 +24,7 @@ import { layOutPins, pinAt } from '../lay-out-pins';
 import { createPageGestures, type PageScene } from '../page-gestures';
 import { usePageView } from '../use-page-view';
 import { useCuesById, usePinsByPage } from '../use-pins';
+import { PageKeys } from './page-keys';
 import { PageStack } from './page-stack';
 import { Pin } from './pin';
 import { PlaceHere } from './place-here';
@@ -99,6 +100,7 @@ function MeasuredWindow({ script, window }: { script: Script; window: Size }) {
         zoom={zoom}
         live={live}
       />
+      <PageKeys frame={frame} />
       <PlaceHere view={view} frame={frame} />
       {pins.map((laidOut) => {
         const moved = dragged?.id === laidOut.pin.id && {

@@ -8,15 +8,14 @@ import { activation } from '@stagecue/ui';
 import { View } from 'react-native';
 import { placeChosenCue, usePlacing, useScript } from '@/stores/script';
 import { useCuesById } from '../use-pins';
-import { PageKeys } from './page-keys';
 
 interface PlaceHereProps {
   view(): PageView;
   frame: PageFrame;
 }
 
-/** Pins the chosen cue in the middle of the view. */
-function PutInMiddle({ view, frame }: PlaceHereProps) {
+/** For keys and screen readers, which cannot point: pins the chosen cue in the middle of the view. */
+export function PlaceHere({ view, frame }: PlaceHereProps) {
   const cue = useCuesById().get(useScript(({ chosen }) => chosen?.cueId) ?? '');
   if (!usePlacing() || !cue) return null;
   const middle = { x: frame.window.width / 2, y: frame.window.height / 2 };
@@ -27,15 +26,5 @@ function PutInMiddle({ view, frame }: PlaceHereProps) {
       className="web:pointer-events-none absolute inset-0"
       {...activation(() => placeChosenCue(windowToPage(middle, view(), frame)))}
     />
-  );
-}
-
-/** For keys and screen readers, which cannot point: finds a place on the page, and pins a cue there. */
-export function PlaceHere(props: PlaceHereProps) {
-  return (
-    <>
-      <PageKeys frame={props.frame} />
-      <PutInMiddle {...props} />
-    </>
   );
 }
