@@ -79,6 +79,31 @@ test.describe('on a tablet', () => {
   });
 });
 
+test('a playing pad fills its ring, and its voice its line', async ({
+  page,
+  loopback,
+}) => {
+  await startWithCues(page);
+  await tab(page, 'Pad');
+  await play(page, loopback, BELL);
+  const strokes = page.locator('path[stroke-dashoffset]');
+  const partsDrawn = () =>
+    strokes.evaluateAll((paths) =>
+      paths.map(
+        (path) =>
+          1 - path.getAttribute('stroke-dashoffset') / path.getTotalLength(),
+      ),
+    );
+  const [before] = await partsDrawn();
+  await expect
+    .poll(async () => Math.min(...(await partsDrawn())))
+    .toBeGreaterThan(before + 0.005);
+  const [ring, line] = await partsDrawn();
+  expect(ring).toBeCloseTo(line, 2);
+  await press(page, 'Stop all');
+  await expect(strokes).toHaveCount(0);
+});
+
 test.describe('with fingers', () => {
   test.use({ hasTouch: true });
 

@@ -11,8 +11,7 @@ import sirv from 'sirv';
 import { startLoopback } from './loopback.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const APP_BUILD =
-  process.env.APP_BUILD ?? join(ROOT, 'apps/mobile/dist');
+const APP_BUILD = process.env.APP_BUILD ?? join(ROOT, 'apps/mobile/dist');
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
@@ -26,7 +25,7 @@ const BROWSER_FLAGS = [
   '--disable-sync',
 ];
 
-export function findChromium() {
+function findChromium() {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
     BROWSER_NAMES.map((name) => join(folder, name)),
   );
@@ -36,7 +35,7 @@ export function findChromium() {
 }
 
 /** Serves a folder on a free loopback port. */
-export async function serve(folder = APP_BUILD) {
+async function serve(folder = APP_BUILD) {
   const server = createServer(sirv(folder, { dev: true }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
@@ -49,7 +48,7 @@ export async function serve(folder = APP_BUILD) {
 }
 
 /** Chromium with a profile on disk, playing into the loopback. Other options go to Playwright. */
-export const launchBrowser = ({ profile, loopback, args = [], ...options }) =>
+const launchBrowser = ({ profile, loopback, args = [], ...options }) =>
   chromium.launchPersistentContext(profile, {
     executablePath: findChromium(),
     env: { ...process.env, ...loopback.env },

@@ -7,9 +7,9 @@ import type { AudioOutput, Clock } from './output';
 import { createPlayerPool } from './player-pool';
 
 /** Leaves the output's own delay inside the promised 3 s. */
-export const FADE_ALL_MS = 2850;
+const FADE_ALL_MS = 2850;
 
-export interface EngineParts {
+interface EngineParts {
   output: AudioOutput;
   clock: Clock;
   newId(): string;

@@ -15,7 +15,6 @@ export * from './input/trigger';
 export * from './input/use-scroll-guard';
 export * from './menu-item';
 export * from './motion/steps';
-export type { Progress } from './motion/stroke';
 export * from './notice';
 export * from './palettes';
 export * from './press';

@@ -77,7 +77,7 @@ export function sized(size: keyof typeof SIZES_PX, maxScale?: number | null) {
 
 export type Tone = keyof typeof TONES;
 
-export interface WordsProps extends TextProps {
+interface WordsProps extends TextProps {
   tone?: Tone;
   size?: keyof typeof SIZES_PX;
   /** `display` is for our own words only; what the user typed is `plain` or `bold`. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 const TOAST_MS = 8000;
 
-export interface Toast {
+interface Toast {
   message: string;
   /** Only `live` goes away by itself. */
   tone: 'live' | 'caution' | 'alarm';

@@ -28,7 +28,7 @@ export const useVoices = create<VoicesState>(() => ({
 
 const voiceIn = ({ voices }: VoicesState, cueId: string) =>
   voices.find((voice) => voice.cueId === cueId);
-export const voiceOf = (cueId: string) => voiceIn(useVoices.getState(), cueId);
+const voiceOf = (cueId: string) => voiceIn(useVoices.getState(), cueId);
 export const useVoice = (cueId: string) =>
   useVoices((state) => voiceIn(state, cueId));
 export const isSounding = () => useVoices.getState().voices.length > 0;

@@ -52,7 +52,7 @@ export let app;
 
 export const wait = (ms) => app.act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function launch() {
+async function launch() {
   jest.resetModules();
   jest.useFakeTimers();
   app = require('expo-router/testing-library');

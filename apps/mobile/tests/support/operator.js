@@ -70,7 +70,7 @@ export async function press(...names) {
   }
 }
 
-export const type = async (name, text) =>
+const type = async (name, text) =>
   app.fireEvent.changeText(await find(name), text);
 
 export async function createSet(name) {

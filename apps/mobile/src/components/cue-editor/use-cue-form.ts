@@ -12,12 +12,12 @@ import { useState } from 'react';
 import { ValidationError } from 'yup';
 
 /** Numbers stay as typed until they are saved. */
-export type CueForm = {
+type CueForm = {
   [Key in keyof CueSettings]: CueSettings[Key] extends number
     ? string
     : CueSettings[Key];
 };
-export type FormErrors = Partial<Record<keyof CueForm, string>>;
+type FormErrors = Partial<Record<keyof CueForm, string>>;
 
 const asTyped = (settings: CueSettings): CueForm => ({
   ...settings,

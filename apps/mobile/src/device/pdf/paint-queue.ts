@@ -7,7 +7,7 @@ import {
   WORKER_FAILURE,
 } from './worker-messages';
 
-export interface PaintOrder {
+interface PaintOrder {
   request: PaintRequest;
   /** The page is on screen, not drawn ahead. */
   urgent: boolean;
