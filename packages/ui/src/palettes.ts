@@ -39,7 +39,6 @@ const light: typeof dark = {
 };
 
 export const PALETTES = { dark, light };
-type Palette = typeof dark;
 
 /** Each takes `night` text at 5.8 : 1 or better. */
 export const SWATCHES = {
