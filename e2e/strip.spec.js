@@ -84,6 +84,7 @@ test('a playing pad fills its ring, and its voice its line', async ({
   loopback,
 }) => {
   await startWithCues(page);
+  await editCue(page, BELL, { onPad: true });
   await tab(page, 'Pad');
   await play(page, loopback, BELL);
   const strokes = page.locator('path[stroke-dashoffset]');

@@ -26,6 +26,8 @@ export interface PlayerListener {
  * pending resume can carry over from one firing to the next.
  */
 export interface Player {
+  /** It would play better if other players gave up their memory and it were made again. */
+  readonly isCramped?: boolean;
   /** True once it has failed, which can happen while it waits to be fired. */
   isBroken(): boolean;
   /** Starts, or goes on from where it was paused. Throws if the system refuses. */

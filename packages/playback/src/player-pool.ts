@@ -50,6 +50,16 @@ export function createPlayerPool(output: AudioOutput, clock: Clock) {
     drop((_, key) => !kept.includes(key));
   }
 
+  /** Drops a cramped spare and all that are wanted less, to be made again in order of need. */
+  function makeRoomFor(key: string) {
+    if (!spares.get(key)?.player?.isCramped) return;
+    const order = [...wanted.keys()];
+    const ahead = new Set(order.slice(0, order.indexOf(key)));
+    const takesRoom = ([other, { player }]: [string, Spare]) =>
+      !ahead.has(other) && player && !player.isCramped;
+    if ([...spares].some(takesRoom)) drop((_, other) => !ahead.has(other));
+  }
+
   async function refill() {
     cancelRefill = undefined;
     const next = [...wanted].slice(0, room()).find(([key]) => !spares.has(key));
@@ -65,6 +75,7 @@ export function createPlayerPool(output: AudioOutput, clock: Clock) {
     loadingAhead = false;
     if (spares.get(key) === spare) spare.player = player ?? undefined;
     else dispose(player ?? undefined);
+    if (wanted.has(key)) makeRoomFor(key);
     refillAfter(0);
   }
 
@@ -109,6 +120,7 @@ export function createPlayerPool(output: AudioOutput, clock: Clock) {
         sounds.map(recordingOf).map((r) => [recordingKey(r), r]),
       );
       if (!loadingAhead) drop((spare) => !spare.player);
+      for (const key of wanted.keys()) makeRoomFor(key);
       refillAfter(0);
     },
 

@@ -29,6 +29,26 @@ test('idle players give way to voices, and no voice is ever stolen', async () =>
   expect(booth.loaded()).toEqual(['a', 'b', 'c']);
 });
 
+test('when memory is short, it goes to the standby cue', async () => {
+  const booth = createBooth();
+  const roomy = () =>
+    booth.output.players().filter((player) => !player.isCramped);
+  const roomyPaths = () => roomy().map(({ source }) => source.path);
+  const { load } = booth.output;
+  booth.output.load = async (...order) => {
+    const isCramped = roomy().length >= 2;
+    return Object.assign(await load(...order), { isCramped });
+  };
+  await booth.ready(...sounds('a', 'b', 'c'));
+  expect(roomyPaths()).toEqual(['a', 'b']);
+  await booth.ready(...sounds('c', 'a', 'b'));
+  expect(roomyPaths()).toEqual(['c', 'a']);
+  await booth.ready(...sounds('d'));
+  expect(roomyPaths()).toEqual(['d']);
+  await booth.wait(1000);
+  expect(booth.clock.pendingTimers()).toBe(0);
+});
+
 test('a player that failed while waiting is not the one that is fired', async () => {
   const booth = createBooth();
   await booth.ready(soundOf('a'));

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { MB, STORAGE_FULL } from '@stagecue/models';
 import { openStorage } from '@stagecue/storage';
 import { Platform } from 'react-native';
+import { output } from '@/device/audio';
 import { claimStorage } from '@/device/claim-storage';
 import { pickFiles } from '@/device/picker';
 import { shareBackup } from '@/device/share';
@@ -97,6 +98,18 @@ describe('picked files', () => {
     expect(await outcome('alac')).toMatch(
       isIos ? 'imported' : /decode its ALAC/,
     );
+  });
+
+  test('a restored ALAC cue fails on Android instead of running silently', async () => {
+    const path = 'media/restored.m4a';
+    await storageDevice.files.write(path, mp4File({ codec: 'alac' }));
+    const outcome = await output
+      .load({ source: { type: 'file', path }, loop: false })
+      .then(
+        (player) => player.dispose() ?? 'loaded',
+        () => 'refused',
+      );
+    expect(outcome).toBe(isIos ? 'loaded' : 'refused');
   });
 
   test.each([2, 33])(

@@ -41,7 +41,7 @@ async function findSoundTrack(source: Source, boxes: Part[]) {
     if (handler.code(8) !== 'soun') continue;
     const entry = await fieldsAt(source, track, `${SAMPLE_TABLE}/stsd`);
     if (PROTECTED_CODECS.includes(entry.code(12))) throw copyProtected();
-    const codec = CODECS[entry.code(12)] ?? 'an unknown codec';
+    const codec = CODECS[entry.code(12)] ?? 'unrecognised';
     return { movie, track, entry, codec };
   }
   throw soundless();

@@ -17,5 +17,8 @@ export function takeFocus(view: View): () => void {
   return Keyboard.dismiss;
 }
 
+/** A finger gives no focus on a phone. */
+export const cameByKeys = (_focus: object) => true;
+
 /** A phone's own gestures take a touch from the scroll view. */
 export const holdScroll = (_view: View, _isHeld: () => boolean) => () => {};

@@ -25,6 +25,9 @@ export function takeFocus(element: HTMLElement): () => void {
   };
 }
 
+export const cameByKeys = ({ target }: { target: Element }) =>
+  target.matches(':focus-visible');
+
 /** Stops the browser from scrolling under, and so cancelling, a drag in progress. */
 export function holdScroll(element: HTMLElement, isHeld: () => boolean) {
   function hold(event: TouchEvent) {

@@ -22,6 +22,8 @@ export const output: AudioOutput = {
   async load({ source, loop }) {
     const uri =
       source.type === 'file' ? storedUri(source.path) : libraryUri(source.key);
+    // A restore keeps what an import would have refused.
+    if (source.type === 'file') await refuseSilentCodec(source.path);
     await session.configure();
     return createPhonePlayer(await loadNativePlayer(uri, loop), loop);
   },

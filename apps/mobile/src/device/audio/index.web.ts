@@ -1,7 +1,11 @@
 import type { AudioOutput, Clock } from '@stagecue/playback';
 import { createBufferFeed } from './browser/buffer-feed';
 import { session } from './browser/context';
-import { decodedSounds, isShortLoop } from './browser/decoded-sounds';
+import {
+  decodedSounds,
+  deservesCleanSeam,
+  isShortLoop,
+} from './browser/decoded-sounds';
 import { loadElement, unloadElement } from './browser/media-element';
 import { createBrowserPlayer } from './browser/player';
 import { readStored } from './browser/read-source';
@@ -22,11 +26,10 @@ export const output: AudioOutput = {
   async load(recording, { ahead }) {
     if (ahead || isShortLoop(recording)) await decodedSounds.decode(recording);
     const decoded = decodedSounds.borrow(recording);
-    return createBrowserPlayer(
-      decoded
-        ? createBufferFeed(decoded, recording.loop)
-        : await loadStreamFeed(recording),
-    );
+    if (decoded)
+      return createBrowserPlayer(createBufferFeed(decoded, recording.loop));
+    const player = createBrowserPlayer(await loadStreamFeed(recording));
+    return { ...player, isCramped: deservesCleanSeam(recording) };
   },
   forget: decodedSounds.forget,
   open: session.open,

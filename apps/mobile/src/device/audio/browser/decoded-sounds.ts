@@ -63,6 +63,9 @@ async function fill(entry: Entry, recording: Recording) {
 export const isShortLoop = ({ source, loop }: Recording) =>
   loop && source.durationMs <= LONGEST_SOUND_MS;
 
+export const deservesCleanSeam = ({ source, loop }: Recording) =>
+  loop && source.durationMs <= LONGEST_LOOP_MS;
+
 export const decodedSounds = {
   /** Does nothing for a sound that is too long, does not fit or will not decode: it streams. */
   async decode(recording: Recording) {

@@ -74,7 +74,10 @@ export function createBrowserPlayer(feed: Feed): Player {
     },
     dispose() {
       mute();
-      later(hasSounded ? RAMP_RENDERED_MS : 0, release);
+      clearTimeout(timer);
+      // At once where it can be, since the next player may need its memory.
+      if (hasSounded) later(RAMP_RENDERED_MS, release);
+      else release();
     },
   };
 }

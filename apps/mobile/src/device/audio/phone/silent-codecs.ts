@@ -9,7 +9,7 @@ const UNSURE_ON_ANDROID = [
   'Dolby Digital',
   'Dolby Digital Plus',
   'MP2',
-  'an unknown codec',
+  'unrecognised',
 ];
 
 /** Without a decoder an Android player loads and runs in silence, so loading proves nothing. */

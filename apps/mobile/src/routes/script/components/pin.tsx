@@ -6,7 +6,7 @@ import {
   type Point,
   pageToWindow,
 } from '@stagecue/models';
-import { activation, Icon, PALETTES } from '@stagecue/ui';
+import { activation, cameByKeys, Icon, PALETTES } from '@stagecue/ui';
 import { View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -98,7 +98,7 @@ export function Pin({
         accessibilityHint={statuses.map(({ word }) => word).join(', ')}
         className="web:cursor-pointer h-12 items-center justify-center"
         style={{ width }}
-        onFocus={() => bringIntoView(pin, frame)}
+        onFocus={(focus) => cameByKeys(focus) && bringIntoView(pin, frame)}
         {...activation(() => firePin(pin), editable ? edits : undefined)}
       >
         {isStandby && (
